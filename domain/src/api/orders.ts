@@ -5,6 +5,7 @@ import {ORDER_STATUSES, type OrderStatus} from '../orders/flow.ts';
 import {ON_DELIVERY_METHODS, PAYMENT_METHODS} from '../orders/payment.ts';
 import {addressSchema} from './addresses.ts';
 import {pricedLineSchema, type Quote, quoteBodySchema, totalsSchema} from './cart.ts';
+import {pageQuerySchema, pageSchema} from './common.ts';
 import {centsField, idField, instantField, priceField, requiredText} from './fields.ts';
 import {productSchema} from './products.ts';
 
@@ -62,16 +63,29 @@ export const orderSchema = totalsSchema.extend({
 });
 export type Order = z.infer<typeof orderSchema>;
 
+export const orderPageSchema = pageSchema(orderSchema);
+
+export const ordersQuerySchema = pageQuerySchema.extend({
+  open: z.stringbool().optional().describe('Neither delivered nor cancelled'),
+});
+export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
+
 const changeForCents = priceField.nullish().describe('Cash only; null means the exact amount');
 
-export const orderBodySchema = quoteBodySchema.omit({postcode: true}).extend({
-  addressId: idField,
-  mode: z.enum(DELIVERY_MODES),
-  slotId: idField.nullish(),
-  paymentMethod: z.enum(PAYMENT_METHODS),
-  changeForCents,
-  expectedTotalCents: centsField,
-});
+export const orderBodySchema = quoteBodySchema
+  .omit({postcode: true})
+  .extend({
+    addressId: idField,
+    mode: z.enum(DELIVERY_MODES),
+    slotId: idField.nullish(),
+    paymentMethod: z.enum(PAYMENT_METHODS),
+    changeForCents,
+    expectedTotalCents: centsField,
+  })
+  .refine(body => body.mode !== 'scheduled' || body.slotId, {
+    path: ['slotId'],
+    error: 'A scheduled order needs a slot',
+  });
 export type OrderBody = z.infer<typeof orderBodySchema>;
 
 /** The `details` of `total_changed`, and of an order refused for one of its quote's blockers. */

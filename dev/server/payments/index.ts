@@ -1,0 +1,60 @@
+import {readFile} from 'node:fs/promises';
+import {formatMoney, LANGUAGES} from '@patli/domain';
+import type {FastifyInstance} from 'fastify';
+import {z} from 'zod';
+import type {CardProcessor} from '../../../server/src/payments/cardProcessor.ts';
+import {cardFormPage} from './cardFormPage.ts';
+import {type LedgerEntry, openLedger} from './ledger.ts';
+import {CARD_FORM_PATH, createProcessor} from './processor.ts';
+
+export type PaymentStandIn = {
+  cardProcessor: CardProcessor;
+  routes: (fastify: FastifyInstance) => void;
+  close: () => Promise<void>;
+};
+
+const FORM_ASSETS = {'cardForm.css': 'text/css', 'cardForm.js': 'text/javascript'};
+
+const ledgerQuerySchema = z.object({orderId: z.guid().catch('')});
+const formQuerySchema = z.object({
+  language: z.enum(LANGUAGES).catch('es'),
+  amountCents: z.coerce.number().int().min(0).catch(0),
+});
+
+const amountsOf = (entries: LedgerEntry[]): {amountCents: number}[] =>
+  entries.map(({amountCents}) => ({amountCents}));
+
+export const createPaymentStandIn = async (databaseUrl: string): Promise<PaymentStandIn> => {
+  const ledger = await openLedger(databaseUrl);
+
+  const routes = (fastify: FastifyInstance): void => {
+    fastify.get('/dev/payments', async request => {
+      const captures = await ledger.capturesOf(ledgerQuerySchema.parse(request.query).orderId);
+      return {
+        captures: amountsOf(captures),
+        refunds: amountsOf(captures.filter(capture => capture.refunded)),
+      };
+    });
+
+    fastify.get(CARD_FORM_PATH, (request, reply) => {
+      const {language, amountCents} = formQuerySchema.parse(request.query);
+      // The browser preview frames this page from another origin.
+      reply.raw.removeHeader('x-frame-options');
+      reply.raw.removeHeader('content-security-policy');
+      return reply
+        .type('text/html; charset=utf-8')
+        .send(cardFormPage(language, formatMoney(amountCents, language)));
+    });
+
+    for (const [file, type] of Object.entries(FORM_ASSETS)) {
+      fastify.get(`/dev/${file}`, async (_request, reply) =>
+        reply
+          .type(type)
+          .header('cross-origin-resource-policy', 'cross-origin')
+          .send(await readFile(new URL(file, import.meta.url))),
+      );
+    }
+  };
+
+  return {cardProcessor: createProcessor(ledger), routes, close: ledger.close};
+};
