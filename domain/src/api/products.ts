@@ -77,10 +77,11 @@ export const searchQuerySchema = shelfQuerySchema.extend({
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
-export const searchPageSchema = productPageSchema.extend({
-  correctedQuery: z.string().optional(),
+const cappedPageSchema = productPageSchema.extend({
   totalIsCapped: z.boolean().describe('More products match than `total` says'),
 });
+
+export const searchPageSchema = cappedPageSchema.extend({correctedQuery: z.string().optional()});
 export type SearchPage = z.infer<typeof searchPageSchema>;
 
 export const offersQuerySchema = shelfQuerySchema.extend({
@@ -91,7 +92,7 @@ export const offersQuerySchema = shelfQuerySchema.extend({
 });
 export type OffersQuery = z.infer<typeof offersQuerySchema>;
 
-export const offersPageSchema = productPageSchema.extend({
+export const offersPageSchema = cappedPageSchema.extend({
   nextChangeAt: instantField.nullable().describe('When any offer next starts or ends'),
 });
 export type OffersPage = z.infer<typeof offersPageSchema>;
@@ -102,3 +103,6 @@ export type FacetsQuery = z.infer<typeof facetsQuerySchema>;
 const facetList = z.array(z.object({name: z.string(), count: z.int()}));
 export const facetsSchema = z.object({brands: facetList, tags: facetList});
 export type Facets = z.infer<typeof facetsSchema>;
+
+export const favouriteIdsSchema = z.object({productIds: z.array(idField).describe('Newest first')});
+export type FavouriteIds = z.infer<typeof favouriteIdsSchema>;

@@ -1,1 +1,3 @@
-export {};
+export * from './resolveQuery.ts';
+export * from './spelling.ts';
+export * from './words.ts';
