@@ -1,0 +1,30 @@
+import {createContext, type ReactNode, use, useMemo} from 'react';
+import {useColorScheme, useWindowDimensions} from 'react-native';
+import {DARK, LIGHT, type Palette} from './palette';
+
+/** Enlarges text beyond the phone's own text size. */
+export const TextScaleContext = createContext(1);
+
+export type Theme = Palette & {
+  textScale: number;
+  /** Text is so large for this screen that side-by-side parts should stack. */
+  isLargeText: boolean;
+};
+
+const ThemeContext = createContext<Theme>({...LIGHT, textScale: 1, isLargeText: false});
+
+const NARROWEST_ROW = 270;
+
+export const ThemeProvider = ({children}: {children: ReactNode}): ReactNode => {
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const textScale = use(TextScaleContext);
+  const {width, fontScale} = useWindowDimensions();
+  const isLargeText = width / (fontScale * textScale) < NARROWEST_ROW;
+  const theme = useMemo(
+    () => ({...palette, textScale, isLargeText}),
+    [palette, textScale, isLargeText],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};
+
+export const useTheme = (): Theme => use(ThemeContext);

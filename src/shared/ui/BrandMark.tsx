@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {G, Path} from 'react-native-svg';
+import type {ColorName} from '../theme/palette';
+import {useTheme} from '../theme/ThemeProvider';
+import {AppText} from './AppText';
+
+type BrandProps = {size?: number; color?: ColorName};
+
+/** A tilted capsule whose upper half is a leaf. */
+export const BrandMark = ({size = 30, color = 'onFill'}: BrandProps): ReactNode => {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 48 48">
+        <G transform="rotate(45 24 24)" fill={colors[color]}>
+          <Path d="M14 24C14 14 18 6.5 24 1c6 5.5 10 13 10 23z" />
+          <Path d="M14 26.5h20V35a10 10 0 0 1-20 0z" opacity={0.7} />
+        </G>
+      </Svg>
+    </View>
+  );
+};
+
+export const Wordmark = ({size = 30, color = 'onFill'}: BrandProps): ReactNode => (
+  <View accessible role="img" aria-label="Patli" style={styles.row}>
+    <BrandMark size={size} color={color} />
+    <AppText
+      allowFontScaling={false}
+      weight="bold"
+      color={color}
+      style={{fontSize: size * 0.87, lineHeight: size * 1.1}}>
+      patli
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({row: {flexDirection: 'row', alignItems: 'center', gap: 6}});

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  /** Rows and cards shrink less than small controls. */
+  wide?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Whatever can be tapped. It is a button unless given another role. */
+export const Touchable = ({wide, style, ...rest}: TouchableProps): ReactNode => {
+  const isStill = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({pressed}) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isStill && (wide ? styles.nudged : styles.shrunk),
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  dimmed: {opacity: 0.82},
+  shrunk: {transform: [{scale: 0.92}]},
+  nudged: {transform: [{scale: 0.98}]},
+});
