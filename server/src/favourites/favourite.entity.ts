@@ -1,0 +1,16 @@
+import {Column, Entity, ForeignKey, PrimaryColumn} from 'typeorm';
+import {ProductEntity} from '../catalogue/product.entity.ts';
+
+@Entity('favourites')
+export class FavouriteEntity {
+  @PrimaryColumn('uuid')
+  @ForeignKey('users', 'id', {name: 'favourites_user', onDelete: 'CASCADE'})
+  userId!: string;
+
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => ProductEntity, {name: 'favourites_product'})
+  productId!: string;
+
+  @Column('timestamptz', {default: () => 'now()'})
+  createdAt!: Date;
+}

@@ -1,0 +1,49 @@
+import type {CalendarDate, Category} from '@patli/domain';
+import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {ProductEntity} from '../catalogue/product.entity.ts';
+
+const SET_BY_TRIGGER = {insert: false, update: false};
+
+@Entity('offers')
+@Check('offers_price', 'offer_price_cents > 0')
+@Check('offers_dates', 'starts_at <= ends_at AND live_from < live_until')
+@Index('offers_by_product', ['productId', 'liveUntil'])
+@Index('offers_by_start', ['liveFrom'])
+@Index('offers_by_end', ['liveUntil'])
+@Index('offers_by_saving', {synchronize: false})
+@Index('offers_by_price', {synchronize: false})
+@Index('offers_by_list_price', {synchronize: false})
+export class OfferEntity {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  @ForeignKey(() => ProductEntity, {name: 'offers_product'})
+  productId!: string;
+
+  @Column('int')
+  offerPriceCents!: number;
+
+  @Column('date')
+  startsAt!: CalendarDate;
+
+  @Column('date')
+  endsAt!: CalendarDate;
+
+  /** With `liveUntil`, the `offerWindow` of the two dates. */
+  @Column('timestamptz')
+  liveFrom!: Date;
+
+  @Column('timestamptz')
+  liveUntil!: Date;
+
+  @Column('boolean')
+  membersOnly!: boolean;
+
+  /** Triggers keep this and `category` equal to the product's, so that an index can order offers. */
+  @Column('int', SET_BY_TRIGGER)
+  listPriceCents!: number;
+
+  @Column('text', SET_BY_TRIGGER)
+  category!: Category;
+}
