@@ -70,11 +70,11 @@ export class ProductEntity {
   @Column('text', {array: true})
   tags!: string[];
 
-  @Column('text', {collation: 'C', select: false})
+  @Column({type: 'text', collation: 'C', select: false})
   sortName!: string;
 
   /** Equal for products with the same active ingredient, strength and form. */
-  @Column('text', {collation: 'C', nullable: true, select: false})
+  @Column({type: 'text', collation: 'C', nullable: true, select: false})
   formula!: string | null;
 
   @Column('tsvector', {select: false})

@@ -41,9 +41,9 @@ export class OfferEntity {
   membersOnly!: boolean;
 
   /** Triggers keep this and `category` equal to the product's, so that an index can order offers. */
-  @Column('int', SET_BY_TRIGGER)
+  @Column({type: 'int', ...SET_BY_TRIGGER})
   listPriceCents!: number;
 
-  @Column('text', SET_BY_TRIGGER)
+  @Column({type: 'text', ...SET_BY_TRIGGER})
   category!: Category;
 }

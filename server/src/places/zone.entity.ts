@@ -11,7 +11,7 @@ export class ZoneEntity {
   id!: string;
 
   /** A postcode or a prefix. */
-  @Column('text', {collation: 'C'})
+  @Column({type: 'text', collation: 'C'})
   postcode!: string;
 
   @Column('text')

@@ -7,7 +7,7 @@ export class SearchWordEntity {
   @PrimaryColumn('text', {collation: 'C'})
   word!: string;
 
-  @Column('text', {collation: 'C'})
+  @Column({type: 'text', collation: 'C'})
   @Index('search_words_by_sound')
   sound!: string;
 
