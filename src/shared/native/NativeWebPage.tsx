@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {WebView} from 'react-native-webview';
+import type {WebPageProps} from './deviceServices';
+import {phoneLinks} from './phoneLinks';
+
+const SHOWN_IN_PAGE = /^(https|about|blob):/i;
+const HANDED_TO_PHONE = /^(tel|mailto):/i;
+/** The library hands whatever is not on this list to other apps, unchecked. */
+const EVERY_ORIGIN = ['*'];
+
+const originOf = (url: string): string => url.split(/[/?#]/, 3).join('/').toLowerCase();
+
+export const NativeWebPage = ({
+  url,
+  title,
+  allowsCalls = false,
+  onLoad,
+  onError,
+  onMessage,
+  style,
+}: WebPageProps): ReactNode => {
+  const isOwn = (address: string): boolean => originOf(address) === originOf(url);
+  return (
+    <WebView
+      source={{uri: url}}
+      accessibilityLabel={title}
+      originWhitelist={EVERY_ORIGIN}
+      onShouldStartLoadWithRequest={request => {
+        if (HANDED_TO_PHONE.test(request.url)) void phoneLinks.open(request.url);
+        return SHOWN_IN_PAGE.test(request.url) || isOwn(request.url);
+      }}
+      onOpenWindow={({nativeEvent: {targetUrl}}) => {
+        if (targetUrl.startsWith('https:') || HANDED_TO_PHONE.test(targetUrl))
+          void phoneLinks.open(targetUrl);
+      }}
+      onMessage={
+        onMessage &&
+        (({nativeEvent}) => {
+          if (isOwn(nativeEvent.url)) onMessage(nativeEvent.data);
+        })
+      }
+      allowsInlineMediaPlayback={allowsCalls}
+      mediaPlaybackRequiresUserAction={!allowsCalls}
+      mediaCapturePermissionGrantType={allowsCalls ? 'grantIfSameHostElsePrompt' : 'deny'}
+      onLoad={onLoad}
+      onError={event => {
+        // Keeps the library's own error page, which is in English, from showing.
+        event.preventDefault();
+        onError();
+      }}
+      onHttpError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+      containerStyle={style}
+    />
+  );
+};
