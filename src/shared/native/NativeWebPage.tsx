@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {WebView} from 'react-native-webview';
+import {WebView, type WebViewMessageEvent} from 'react-native-webview';
 import type {WebPageProps} from './deviceServices';
 import {phoneLinks} from './phoneLinks';
 
@@ -20,6 +20,9 @@ export const NativeWebPage = ({
   style,
 }: WebPageProps): ReactNode => {
   const isOwn = (address: string): boolean => originOf(address) === originOf(url);
+  const relay = ({nativeEvent}: WebViewMessageEvent): void => {
+    if (isOwn(nativeEvent.url)) onMessage?.(nativeEvent.data);
+  };
   return (
     <WebView
       source={{uri: url}}
@@ -33,12 +36,7 @@ export const NativeWebPage = ({
         if (targetUrl.startsWith('https:') || HANDED_TO_PHONE.test(targetUrl))
           void phoneLinks.open(targetUrl);
       }}
-      onMessage={
-        onMessage &&
-        (({nativeEvent}) => {
-          if (isOwn(nativeEvent.url)) onMessage(nativeEvent.data);
-        })
-      }
+      onMessage={onMessage ? relay : undefined}
       allowsInlineMediaPlayback={allowsCalls}
       mediaPlaybackRequiresUserAction={!allowsCalls}
       mediaCapturePermissionGrantType={allowsCalls ? 'grantIfSameHostElsePrompt' : 'deny'}

@@ -4,7 +4,7 @@ import type {Links} from './deviceServices';
 export const phoneLinks: Links = {
   open: url =>
     Linking.openURL(url).then(
-      () => true,
+      opened => opened !== false,
       () => false,
     ),
   openSettings: () => Linking.openSettings(),

@@ -1,0 +1,17 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="48"
+    android:viewportHeight="48">
+    <group
+        android:pivotX="24"
+        android:pivotY="24"
+        android:rotation="45"
+        android:scaleX="1.2"
+        android:scaleY="1.2"
+        android:translateX="0.8"
+        android:translateY="-0.8">
+        <path android:fillColor="#FFFFFF" android:pathData="M14 24C14 14 18 6.5 24 1c6 5.5 10 13 10 23z" />
+        <path android:fillColor="#FFFFFF" android:fillAlpha="0.7" android:pathData="M14 26.5h20V35a10 10 0 0 1 -20 0z" />
+    </group>
+</vector>
