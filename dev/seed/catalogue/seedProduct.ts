@@ -4,7 +4,8 @@ import type {Pack} from '../packShots/pack.ts';
 import {pesosAsCents} from '../readTable.ts';
 
 type ProductRecord = z.infer<typeof productRecordSchema>;
-type RequiredField = 'sku' | 'barcode' | 'name' | 'brand' | 'category' | 'presentation' | 'priceCents';
+type RequiredField =
+  'sku' | 'barcode' | 'name' | 'brand' | 'category' | 'presentation' | 'priceCents';
 
 export type SeedProduct = {
   record: Pick<ProductRecord, RequiredField> & Partial<Omit<ProductRecord, 'id'>>;

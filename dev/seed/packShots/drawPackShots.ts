@@ -61,7 +61,12 @@ const furtherViews = (shape: Shape, pack: Pack) => {
 };
 
 const rasterise = (view: string) => {
-  const canvas = {xmlns: 'http://www.w3.org/2000/svg', viewBox: VIEW_BOX, width: SIDE_PIXELS, height: SIDE_PIXELS};
+  const canvas = {
+    xmlns: 'http://www.w3.org/2000/svg',
+    viewBox: VIEW_BOX,
+    width: SIDE_PIXELS,
+    height: SIDE_PIXELS,
+  };
   const svg = element('svg', canvas, LIGHTING, view);
   // The server encodes each picture again, so compressing it well here would be wasted time.
   return sharp(Buffer.from(svg)).png({compressionLevel: 1}).toBuffer();

@@ -2,7 +2,10 @@ import {circle, group, line, path, repeat} from './svg.ts';
 
 /** Each is drawn around the origin, about 10 units in every direction. */
 const EMBLEMS = {
-  tablet: ink => repeat(2, half => group(`rotate(${half * 180 - 45})`, path('M-10.4-1.1a10.5 10.5 0 0 1 20.8 0Z', ink))),
+  tablet: ink =>
+    repeat(2, half =>
+      group(`rotate(${half * 180 - 45})`, path('M-10.4-1.1a10.5 10.5 0 0 1 20.8 0Z', ink)),
+    ),
   capsule: ink =>
     group(
       'rotate(45)',
@@ -14,14 +17,18 @@ const EMBLEMS = {
   leaf: ink =>
     path('M9-9C10 3 4 9-5 7L2-2L-7 5C-9-4-3-10 9-9Z', ink) + line('M-9 9L-5 5', ink, 1.6),
   sun: ink =>
-    circle(0, 0, 4.8, ink) + repeat(8, ray => group(`rotate(${ray * 45})`, line('M0 8v2.4', ink, 2))),
+    circle(0, 0, 4.8, ink) +
+    repeat(8, ray => group(`rotate(${ray * 45})`, line('M0 8v2.4', ink, 2))),
   moon: ink => path('M0-9.5A9.5 9.5 0 1 0 9.5 1A7 7 0 0 1 0-9.5Z', ink),
   sparkle: ink => path('M0-11Q1.5-1.5 11 0Q1.5 1.5 0 11Q-1.5 1.5-11 0Q-1.5-1.5 0-11Z', ink),
-  star: ink => path('M0-11L3.3-4.3L10.5-3.2L5.3 1.9L6.5 9L0 5.7L-6.5 9L-5.3 1.9L-10.5-3.2L-3.3-4.3Z', ink),
+  star: ink =>
+    path('M0-11L3.3-4.3L10.5-3.2L5.3 1.9L6.5 9L0 5.7L-6.5 9L-5.3 1.9L-10.5-3.2L-3.3-4.3Z', ink),
   heart: ink => path('M0 9.5C-16-1-7-13 0-5C7-13 16-1 0 9.5Z', ink),
   flower: ink =>
     circle(0, 0, 1.8, ink) +
-    repeat(6, petal => group(`rotate(${petal * 60})`, path('M0-2.8C-7-9-2-11 0-11S7-9 0-2.8Z', ink))),
+    repeat(6, petal =>
+      group(`rotate(${petal * 60})`, path('M0-2.8C-7-9-2-11 0-11S7-9 0-2.8Z', ink)),
+    ),
   honeycomb: ink =>
     repeat(3, cell =>
       group(`rotate(${cell * 120})`, path('M0-11.2L4.5-8.6V-3.4L0-.8L-4.5-3.4V-8.6Z', ink)),

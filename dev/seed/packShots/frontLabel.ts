@@ -23,7 +23,14 @@ const heading = (pack: Pack, look: LabelLook, width: number, top: number, bottom
   const rows = [
     {text: pack.maker?.toUpperCase(), share: 1, size: 11, fill: look.detailInk, tracking: 0.06},
     {text: pack.title, share: 3, size: 50, fill: look.titleInk, wraps: true},
-    {text: pack.detail, share: 2, size: 23, fill: look.detailInk, wraps: true, weight: 'medium' as const},
+    {
+      text: pack.detail,
+      share: 2,
+      size: 23,
+      fill: look.detailInk,
+      wraps: true,
+      weight: 'medium' as const,
+    },
   ].filter(row => row.text);
   const shares = rows.reduce((total, row) => total + row.share, 0);
   // A narrow pack's lettering is small, so its rows close up instead of filling the height.

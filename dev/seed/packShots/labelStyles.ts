@@ -47,8 +47,18 @@ const LABEL_STYLES = {
     return onLight(
       WHITE,
       main,
-      below(sheet, foot - 8, `C${-half / 3} ${foot + 22} ${half / 3} ${foot - 14} ${half} ${foot - 10}`, soft),
-      below(sheet, foot + 12, `C${-half / 3} ${foot - 18} ${half / 3} ${foot + 4} ${half} ${foot + 8}`, main),
+      below(
+        sheet,
+        foot - 8,
+        `C${-half / 3} ${foot + 22} ${half / 3} ${foot - 14} ${half} ${foot - 10}`,
+        soft,
+      ),
+      below(
+        sheet,
+        foot + 12,
+        `C${-half / 3} ${foot - 18} ${half / 3} ${foot + 4} ${half} ${foot + 8}`,
+        main,
+      ),
     );
   },
   slant: (sheet, {main, deep, light}) => {
@@ -61,19 +71,35 @@ const LABEL_STYLES = {
     return onLight(
       pale,
       deep,
-      below(sheet, foot + 6, `L${-half * 0.6} ${foot - 12}L0 ${foot + 14}L${half} ${foot - 16}`, light),
-      below(sheet, foot + 16, `L${-half * 0.15} ${foot - 6}L${half * 0.5} ${foot + 12}L${half} ${foot}`, main),
+      below(
+        sheet,
+        foot + 6,
+        `L${-half * 0.6} ${foot - 12}L0 ${foot + 14}L${half} ${foot - 16}`,
+        light,
+      ),
+      below(
+        sheet,
+        foot + 16,
+        `L${-half * 0.15} ${foot - 6}L${half * 0.5} ${foot + 12}L${half} ${foot}`,
+        main,
+      ),
     );
   },
   orbit: (sheet, {main, light, soft}) => {
     const {half, foot} = sheet;
     const sweep = (start: number, rise: number, fill: string) =>
-      below(sheet, foot + start, `Q${half * 0.5} ${foot + start + 22} ${half} ${foot - rise}`, fill);
+      below(
+        sheet,
+        foot + start,
+        `Q${half * 0.5} ${foot + start + 22} ${half} ${foot - rise}`,
+        fill,
+      );
     return onLight(WHITE, main, sweep(-8, 44, soft), sweep(-4, 28, light), sweep(0, 12, main));
   },
   sunrise: ({half, foot}, {main, deep, light, soft}) => {
     const radius = half * 2.4;
-    const ring = (extra: number, fill: string) => circle(0, foot + radius - 4, radius + extra, fill);
+    const ring = (extra: number, fill: string) =>
+      circle(0, foot + radius - 4, radius + extra, fill);
     return onLight(WHITE, deep, ring(14, soft), ring(7, light), ring(0, main));
   },
   clinical: (sheet, {main, deep, pale}) => ({
@@ -97,7 +123,10 @@ const LABEL_STYLES = {
     onLight(
       soft,
       deep,
-      path(slab(sheet.half * 2 - 12, 5, sheet.bottom, Math.min(sheet.half, sheet.foot) * 0.6, 0), pale),
+      path(
+        slab(sheet.half * 2 - 12, 5, sheet.bottom, Math.min(sheet.half, sheet.foot) * 0.6, 0),
+        pale,
+      ),
       below(sheet, sheet.foot, `H${sheet.half}`, main),
     ),
   botanical: (sheet, {main, deep}) =>
@@ -119,7 +148,12 @@ const LABEL_STYLES = {
       pale,
       deep,
       repeat(9, dot =>
-        circle((dot / 4 - 1) * (half - 10), foot - 2 - (dot % 2) * 9, 3 + (dot % 3), fills[dot % 4]!),
+        circle(
+          (dot / 4 - 1) * (half - 10),
+          foot - 2 - (dot % 2) * 9,
+          3 + (dot % 3),
+          fills[dot % 4]!,
+        ),
       ),
       below(sheet, foot + 10, `q${half / 4} -9 ${half / 2} 0` + `t${half / 2} 0`.repeat(3), main),
     );

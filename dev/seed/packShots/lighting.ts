@@ -39,14 +39,24 @@ export const LIGHTING = element(
   element(
     'radialGradient',
     {id: 'shadow'},
-    ...stops([0, '#0C0A24', 0.42], [0.55, '#0C0A24', 0.22], [0.8, '#0C0A24', 0.06], [1, '#0C0A24', 0]),
+    ...stops(
+      [0, '#0C0A24', 0.42],
+      [0.55, '#0C0A24', 0.22],
+      [0.8, '#0C0A24', 0.06],
+      [1, '#0C0A24', 0],
+    ),
   ),
 );
 
 type Surface = 'round' | 'flat' | 'puffed';
 
 /** A lit part of a pack. Its faint edge keeps a white one distinct on a pale backdrop. */
-export const solid = (surface: Surface, outline: string, fill: string, ...print: string[]): string =>
+export const solid = (
+  surface: Surface,
+  outline: string,
+  fill: string,
+  ...print: string[]
+): string =>
   path(outline, fill) +
   (print.length > 0 ? clipped(outline, ...print) : '') +
   path(outline, `url(#${surface})`) +

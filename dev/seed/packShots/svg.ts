@@ -29,7 +29,13 @@ export const repeat = (count: number, draw: (index: number) => string): string =
   Array.from({length: count}, (_, index) => draw(index)).join('');
 
 /** The outline of a rectangle centred on x = 0, with its own radius for the lower corners. */
-export const slab = (width: number, top: number, bottom: number, upper = 0, lower = upper): string => {
+export const slab = (
+  width: number,
+  top: number,
+  bottom: number,
+  upper = 0,
+  lower = upper,
+): string => {
   const right = width / 2;
   return (
     `M${-right} ${top + upper}q0 ${-upper} ${upper} ${-upper}H${right - upper}` +

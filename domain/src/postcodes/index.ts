@@ -1,1 +1,3 @@
-export {};
+export * from './distance.ts';
+export * from './locatePostcode.ts';
+export {MEXICAN_STATES, type MexicanState} from './states.ts';

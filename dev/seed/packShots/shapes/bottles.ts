@@ -19,7 +19,12 @@ const shouldered = (neck: number, width: number, top: number, shoulder: number) 
 export const pillBottle: Shape = ({pack, inks, print}) => [
   groundShadow(184),
   solid('round', slab(116, -270, -244), inks.deep),
-  solid('round', slab(184, -252, 0, 44, 24), inks.main, print(-206, {width: 184, height: 180, margin: 16})),
+  solid(
+    'round',
+    slab(184, -252, 0, 44, 24),
+    inks.main,
+    print(-206, {width: 184, height: 180, margin: 16}),
+  ),
   glint('M-70-218q4-18 22-22'),
   ribbedCap(136, -310, -262, WHITE),
   loosePills(pillKindOf(pack), inks.main, 108, 8),
@@ -27,7 +32,12 @@ export const pillBottle: Shape = ({pack, inks, print}) => [
 
 export const syrupBottle: Shape = ({print}) => [
   groundShadow(156),
-  solid('round', shouldered(58, 156, -280, -208), AMBER_GLASS, print(-198, {width: 156, height: 176, margin: 13})),
+  solid(
+    'round',
+    shouldered(58, 156, -280, -208),
+    AMBER_GLASS,
+    print(-198, {width: 156, height: 176, margin: 13}),
+  ),
   glint('M-60-214q4-17 24-27'),
   ribbedCap(76, -320, -276, WHITE),
 ];
@@ -36,7 +46,11 @@ export const dropper: Shape = ({pack, inks, print}) => {
   const isHerbal = pack.style === 'botanical';
   return [
     groundShadow(140),
-    solid('round', 'M-15-250C-15-272-20-282-20-300a20 20 0 0 1 40 0C20-282 15-272 15-250Z', isHerbal ? '#45405F' : WHITE),
+    solid(
+      'round',
+      'M-15-250C-15-272-20-282-20-300a20 20 0 0 1 40 0C20-282 15-272 15-250Z',
+      isHerbal ? '#45405F' : WHITE,
+    ),
     solid('round', slab(48, -214, -194), isHerbal ? AMBER_GLASS : inks.deep),
     solid(
       'round',

@@ -30,7 +30,12 @@ const carton = ({pack, inks, print}: Subject, width: number, height: number, dep
     ),
     group(
       `matrix(1 ${FRONT_SLOPE} 0 1 0 0)`,
-      solid('flat', slab(width, -height, 0, 1.5), WHITE, print(-height, {width, height, margin: 18})),
+      solid(
+        'flat',
+        slab(width, -height, 0, 1.5),
+        WHITE,
+        print(-height, {width, height, margin: 18}),
+      ),
     ),
     line(`${lidStart}m1 0l${across}v${height - 2}`, WHITE, 1.2, 0.55),
     line(`${lidStart}m14 -4l${width - 14} ${(width - 14) * FRONT_SLOPE}`, NIGHT, 0.8, 0.1),

@@ -28,7 +28,12 @@ export const pump: Shape = ({inks, print}) => [
   solid('flat', 'M14-320q10 0 10 10v14H-22v-8H-50l-8 7l-8-7l9-11q5-5 13-5Z', inks.deep),
   glint('M-46-314H10', 2.5),
   solid('round', slab(58, -274, -240, 7, 0), inks.deep),
-  solid('round', slab(150, -244, 0, 40, 18), WHITE, print(-244, {width: 150, height: 244, margin: 14, headroom: 12})),
+  solid(
+    'round',
+    slab(150, -244, 0, 40, 18),
+    WHITE,
+    print(-244, {width: 150, height: 244, margin: 14, headroom: 12}),
+  ),
 ];
 
 export const spray: Shape = ({inks, print}) => [

@@ -14,7 +14,13 @@ const wall = (width: number, top: number, bottom: number) => {
 const lid = (width: number, top: number, bottom: number, side: string, face: string) =>
   solid('round', wall(width, top, bottom), side) +
   element('ellipse', {cy: top, rx: width / 2, ry: BULGE, fill: face}) +
-  element('ellipse', {cy: top, rx: width / 2 - 12, ry: BULGE - 4, fill: WHITE, 'fill-opacity': 0.22});
+  element('ellipse', {
+    cy: top,
+    rx: width / 2 - 12,
+    ry: BULGE - 4,
+    fill: WHITE,
+    'fill-opacity': 0.22,
+  });
 
 export const jar: Shape = ({inks, print}) => [
   group(
