@@ -1,0 +1,35 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../assets/fonts/Figtree-Regular.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../assets/fonts/Figtree-Medium.ttf');
+}
+
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../assets/fonts/Figtree-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../assets/fonts/Figtree-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
