@@ -12,7 +12,7 @@ const UNCOMPILED = [
   'react-redux',
 ];
 
-module.exports = {
+const shared = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver',
@@ -22,5 +22,17 @@ module.exports = {
   ],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+};
+
+module.exports = {
   testTimeout: 120_000,
+  projects: [
+    {...shared, displayName: 'ios'},
+    {
+      ...shared,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+      testMatch: ['<rootDir>/src/shared/native/**/*.test.*'],
+    },
+  ],
 };

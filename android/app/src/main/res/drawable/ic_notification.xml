@@ -11,7 +11,7 @@
         android:scaleY="1.2"
         android:translateX="0.8"
         android:translateY="-0.8">
-        <path android:fillColor="#FFFFFF" android:pathData="M14 24C14 14 18 6.5 24 1c6 5.5 10 13 10 23z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M14 24C11.5 14.5 17 6.5 24 1c7 5.5 12.5 13.5 10 23H24.9V21.4L30 15.4L24.7 19.1L24 7.5L23.5 14.7L19.2 11.7L23.4 16.9L23.1 24z" />
         <path android:fillColor="#FFFFFF" android:fillAlpha="0.7" android:pathData="M14 26.5h20V35a10 10 0 0 1 -20 0z" />
     </group>
 </vector>
