@@ -1,9 +1,9 @@
-import type {CalendarDate, Language, OrderNotification} from '@patli/domain';
+import type {CalendarDate, Coordinates, Language, OrderNotification} from '@patli/domain';
 import type {ComponentType} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 export type Unsubscribe = () => void;
-export type Coordinates = {lat: number; lng: number};
+export type {Coordinates};
 
 export type SecureStorage = {
   readToken: () => Promise<string | null>;
