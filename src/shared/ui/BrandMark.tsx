@@ -14,7 +14,7 @@ export const BrandMark = ({size = 30, color = 'onFill'}: BrandProps): ReactNode 
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <G transform="rotate(45 24 24)" fill={colors[color]}>
-          <Path d="M14 24C14 14 18 6.5 24 1c6 5.5 10 13 10 23z" />
+          <Path d="M14 24C11.5 14.5 17 6.5 24 1c7 5.5 12.5 13.5 10 23H24.9V21.4L30 15.4L24.7 19.1L24 7.5L23.5 14.7L19.2 11.7L23.4 16.9L23.1 24z" />
           <Path d="M14 26.5h20V35a10 10 0 0 1-20 0z" opacity={0.7} />
         </G>
       </Svg>
