@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {createContext, type ReactNode, useEffect, useRef, useState} from 'react';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,8 +24,6 @@ type SheetProps = {
   footer?: ReactNode;
   children: ReactNode;
 };
-
-export const InsideSheetContext = createContext(false);
 
 const SLIDE = {duration: motion.tabsMs};
 
@@ -84,38 +82,36 @@ const OpenSheet = ({title, onClose, trailing, footer, children}: SheetProps): Re
       handleComponent={Grip}
       // It also fires after sliding out once unmounted, when the owner may have opened a new one.
       onDismiss={() => modal.current && onClose()}>
-      <InsideSheetContext value>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={styles.dialog}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
-                {title}
-              </AppText>
-              {trailing}
-              <IconButton glyph={X} label={t('close')} color="secondary" onPress={onClose} />
-            </View>
-            <View
-              style={[
-                styles.content,
-                {paddingBottom: footer ? footerHeight + space.xs : bottom + space.md},
-              ]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-          {footer ? (
-            <View
-              onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[styles.footer, {paddingBottom: bottom + space.gutter}]}>
-              {footer}
-            </View>
-          ) : null}
-        </View>
-      </InsideSheetContext>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            {trailing}
+            <IconButton glyph={X} label={t('close')} color="secondary" onPress={onClose} />
+          </View>
+          <View
+            style={[
+              styles.content,
+              {paddingBottom: footer ? footerHeight + space.xs : bottom + space.md},
+            ]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, {paddingBottom: bottom + space.gutter}]}>
+            {footer}
+          </View>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 };

@@ -1,8 +1,8 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useBottomSheetInternal} from '@gorhom/bottom-sheet';
 import type {LucideIcon} from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {type ReactNode, type Ref, use, useState} from 'react';
+import {type ReactNode, type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
 import {createStyles} from '../theme/createStyles';
@@ -13,7 +13,6 @@ import {AppText} from './AppText';
 import {FieldMessage} from './FieldMessage';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
-import {InsideSheetContext} from './Sheet';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -47,8 +46,8 @@ export const TextField = ({
   const {colors} = useTheme();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
-  // A sheet rises above the keyboard only for its own kind of input.
-  const Input = (use(InsideSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  // A sheet rises above the keyboard only when it knows that the focus is inside it.
+  const sheetKeyboard = useBottomSheetInternal(true)?.animatedKeyboardState;
 
   return (
     <View style={[styles.field, style]}>
@@ -60,7 +59,7 @@ export const TextField = ({
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         {icon && <Icon glyph={icon} color="secondary" size={20} />}
         {prefix ? <AppText variant="label">{prefix}</AppText> : null}
-        <Input
+        <TextInput
           aria-label={label}
           maxFontSizeMultiplier={TYPE.maxScale}
           placeholderTextColor={colors.secondary}
@@ -68,10 +67,16 @@ export const TextField = ({
           secureTextEntry={secureTextEntry && !isRevealed}
           {...input}
           onFocus={event => {
+            const {target} = event.nativeEvent;
+            sheetKeyboard?.set(state => ({...state, target}));
             setFocused(true);
             input.onFocus?.(event);
           }}
           onBlur={event => {
+            const {target} = event.nativeEvent;
+            sheetKeyboard?.set(state =>
+              state.target === target ? {...state, target: undefined} : state,
+            );
             setFocused(false);
             input.onBlur?.(event);
           }}
