@@ -12,6 +12,7 @@ export * from './orders/flow.ts';
 export * from './orders/folio.ts';
 export * from './orders/notification.ts';
 export * from './orders/payment.ts';
+export * from './people/address.ts';
 export * from './people/contact.ts';
 export * from './postcodes/index.ts';
 export * from './pricing/availability.ts';
