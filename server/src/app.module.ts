@@ -1,0 +1,17 @@
+import {type DynamicModule, Module} from '@nestjs/common';
+import {AccountsModule} from './accounts/accounts.module.ts';
+import {AuditController} from './audit/audit.controller.ts';
+import {CatalogueModule} from './catalogue/catalogue.module.ts';
+import {CoreModule, type CoreOptions} from './core.module.ts';
+import {HealthController} from './health/health.controller.ts';
+import {OrdersModule} from './orders/orders.module.ts';
+
+@Module({
+  imports: [AccountsModule, CatalogueModule, OrdersModule],
+  controllers: [AuditController, HealthController],
+})
+export class AppModule {
+  static register(options: CoreOptions): DynamicModule {
+    return {module: AppModule, imports: [CoreModule.register(options)]};
+  }
+}

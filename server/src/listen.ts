@@ -1,0 +1,19 @@
+import type {NestFastifyApplication} from '@nestjs/platform-fastify';
+import type {Config} from './config.ts';
+import {StartupError} from './startupError.ts';
+
+/** Starts the server and gives its address. */
+export const listen = async (
+  app: NestFastifyApplication,
+  {host, port}: Config,
+): Promise<string> => {
+  try {
+    await app.listen(port, host);
+    return await app.getUrl();
+  } catch (error) {
+    await app.close();
+    const {syscall, code} = error as NodeJS.ErrnoException;
+    if (syscall !== 'listen') throw error;
+    throw new StartupError(`Cannot listen on ${host}:${port} (${code}). Set another PORT or HOST.`);
+  }
+};

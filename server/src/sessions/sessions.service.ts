@@ -1,0 +1,76 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {Injectable} from '@nestjs/common';
+import {DAY_MS, HOUR_MS} from '@patli/domain';
+import type {Role, Session} from '@patli/domain/api';
+import type {FindOptionsWhere} from 'typeorm';
+import {AccountEvents} from '../accounts/accountEvents.service.ts';
+import {toUser} from '../accounts/toUser.ts';
+import type {UserEntity} from '../accounts/user.entity.ts';
+import {Clock} from '../clock.ts';
+import {
+  Database,
+  type Queryable,
+  statement,
+  type Transaction,
+} from '../database/database.service.ts';
+import type {Caller} from '../http/index.ts';
+import {SessionEntity} from './session.entity.ts';
+
+/** How long a session lasts unused. An operator's sits in a shared browser, so it is short. */
+const IDLE_LIFE_MS: Record<Role, number> = {customer: 60 * DAY_MS, operator: 12 * HOUR_MS};
+const RENEW_EVERY_MS = HOUR_MS;
+
+const FIND_CALLER = statement<Caller>(`
+  SELECT u.id, s.id AS "sessionId", u.role, u.member_since IS NOT NULL AS "isMember",
+         u.language, u.name, u.email, s.expires_at AS "expiresAt"
+  FROM sessions s JOIN users u ON u.id = s.user_id
+  WHERE s.token_hash = $1`);
+
+const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly events: AccountEvents,
+  ) {}
+
+  async start({manager}: Queryable, user: UserEntity): Promise<Session> {
+    const token = randomBytes(32).toString('base64url');
+    const now = this.clock.now();
+    await manager.insert(SessionEntity, {
+      userId: user.id,
+      tokenHash: hashToken(token),
+      createdAt: new Date(now),
+      expiresAt: new Date(now + IDLE_LIFE_MS[user.role]),
+    });
+    return {token, user: toUser(user)};
+  }
+
+  /** Whose live session this token is. Using a session extends it. */
+  async findCaller(token: string): Promise<Caller | null> {
+    const [caller] = await this.database.query(FIND_CALLER, [hashToken(token)]);
+    const now = this.clock.now();
+    if (!caller || caller.expiresAt.getTime() <= now) return null;
+    const renewed = now + IDLE_LIFE_MS[caller.role];
+    if (renewed - caller.expiresAt.getTime() >= RENEW_EVERY_MS) {
+      const expiresAt = new Date(renewed);
+      await this.database.manager.update(SessionEntity, caller.sessionId, {expiresAt});
+    }
+    return caller;
+  }
+
+  /** Ends sessions together with their push tokens and sockets. */
+  async end(tx: Transaction, which: FindOptionsWhere<SessionEntity>): Promise<void> {
+    const result = await tx.manager
+      .createQueryBuilder()
+      .delete()
+      .from(SessionEntity)
+      .where(which)
+      .returning('id')
+      .execute();
+    const ids = result.raw.map(({id}: {id: string}) => id);
+    this.events.sessionsEnded(tx, ids);
+  }
+}

@@ -1,0 +1,18 @@
+import {fileURLToPath} from 'node:url';
+import swc from 'unplugin-swc';
+import {defineProject} from 'vitest/config';
+
+export default defineProject({
+  // SWC keeps the decorator metadata that Nest needs.
+  plugins: [
+    swc.vite({tsconfigFile: fileURLToPath(new URL('../tsconfig.node.json', import.meta.url))}),
+  ],
+  test: {
+    name: 'server',
+    globalSetup: 'test/support/templateDatabase.ts',
+    setupFiles: '../domain/test/seedProperties.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: {poll: {timeout: 30_000}},
+  },
+});
