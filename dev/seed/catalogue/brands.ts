@@ -8,10 +8,11 @@ const brandRow = z.object({
   name: z.string(),
   style: z.enum(LABEL_STYLE_NAMES),
   emblem: z.enum(EMBLEM_NAMES),
+  headline: z.enum(['brand', 'product']),
   colours: commaList,
 });
 
-export type LiveryPicker = (brand: string, range: string) => Livery;
+export type LiveryPicker = (brand: string, range: string) => Livery & {leadsWithBrand: boolean};
 
 /** Deals a brand's colours out to its product ranges in turn, so that neighbours on a shelf differ. */
 export const createLiveryPicker = (): LiveryPicker => {
@@ -21,6 +22,11 @@ export const createLiveryPicker = (): LiveryPicker => {
     if (!brand) throw new Error(`${name} is missing from brands.psv`);
     const turn = [...brand.ranges.add(range)].indexOf(range);
     const colour = brand.colours[turn % brand.colours.length]!;
-    return {style: brand.style, emblem: brand.emblem, colour};
+    return {
+      style: brand.style,
+      emblem: brand.emblem,
+      colour,
+      leadsWithBrand: brand.headline === 'brand',
+    };
   };
 };

@@ -7,9 +7,6 @@ import {productRow, type SeedProduct} from './seedProduct.ts';
 
 const goodsRow = productRow.extend({label: z.string(), tags: commaList, description: z.string()});
 
-/** Shoppers look for these by what is inside, so the pack prints that larger than the brand. */
-const NAMED_BY_CONTENTS: Category[] = ['vitamin', 'natural'];
-
 /** The products of any category but medicines. */
 export const readGoods = (category: Category, pickLivery: LiveryPicker): SeedProduct[] =>
   readTable(category, goodsRow).map(({label, price, ...row}) => {
@@ -18,13 +15,14 @@ export const readGoods = (category: Category, pickLivery: LiveryPicker): SeedPro
     const barcode = barcodesOf(sku);
     const record = {...row, category, barcode, priceCents: price};
     if (!words) return {record, pack: null};
+    const livery = pickLivery(brand, sku);
     return {
       record,
       pack: {
-        ...pickLivery(brand, sku),
-        ...(NAMED_BY_CONTENTS.includes(category)
-          ? {maker: brand, title: words}
-          : {title: brand, detail: words}),
+        ...livery,
+        ...(livery.leadsWithBrand
+          ? {title: brand, detail: words}
+          : {maker: brand, title: words.replace(/^./, initial => initial.toUpperCase())}),
         badge,
         presentation,
         description,

@@ -1,14 +1,10 @@
-import type {productRecordSchema} from '@patli/domain/api';
+import type {ProductInput} from '@patli/domain/api';
 import {z} from 'zod';
 import type {Pack} from '../packShots/pack.ts';
 import {pesosAsCents} from '../readTable.ts';
 
-type ProductRecord = z.infer<typeof productRecordSchema>;
-type RequiredField =
-  'sku' | 'barcode' | 'name' | 'brand' | 'category' | 'presentation' | 'priceCents';
-
 export type SeedProduct = {
-  record: Pick<ProductRecord, RequiredField> & Partial<Omit<ProductRecord, 'id'>>;
+  record: ProductInput & {sku: string};
   /** Null for a product that is sold with no picture. */
   pack: Pack | null;
 };

@@ -19,9 +19,10 @@ const bars = (digits: string, width: number, height: number) => {
   );
 };
 
-export const backLabel = (pack: Pack, {width, height, margin, headroom = 0}: Face): string => {
+export const backLabel = (pack: Pack, face: Face): string => {
+  const {width, height, margin, headroom = 0, footroom = 0} = face;
   const textWidth = width - margin * 2;
-  const unit = (height - headroom) / 10;
+  const unit = (height - headroom - footroom) / 10;
   const at = (units: number) => headroom + units * unit;
   return [
     path(slab(width, 0, height), WHITE),

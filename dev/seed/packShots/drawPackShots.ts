@@ -9,7 +9,7 @@ import {dropper, flipTopBottle, pillBottle, syrupBottle} from './shapes/bottles.
 import {tallBox, wideBox} from './shapes/cartons.ts';
 import {pump, spray, tube} from './shapes/dispensers.ts';
 import type {Shape} from './shapes/shape.ts';
-import {pouch, softPack} from './shapes/softPacks.ts';
+import {pouch, softPack, wipesPack} from './shapes/softPacks.ts';
 import {can, jar} from './shapes/tubs.ts';
 import {clipped, element, group, slab} from './svg.ts';
 
@@ -30,6 +30,7 @@ const SHAPES: [RegExp, Shape][] = [
   [/^Atomizador/, spray],
   [/^Tarro/, jar],
   [/^Lata/, can],
+  [/^Paquete .* toallitas$/, wipesPack],
   [/^Paquete/, softPack],
   [/^Bolsa/, pouch],
 ];

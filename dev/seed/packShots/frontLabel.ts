@@ -50,18 +50,24 @@ const heading = (pack: Pack, look: LabelLook, width: number, top: number, bottom
   });
 };
 
-export const frontLabel = (pack: Pack, {width, height, margin, headroom = 0}: Face): string => {
+export const frontLabel = (pack: Pack, face: Face): string => {
+  const {width, margin, headroom = 0, footroom = 0} = face;
+  const height = face.height - footroom;
   const isWide = width > height * 1.15;
   const textWidth = width - margin * 2;
   const radius = isWide ? height * 0.125 : Math.min(width * 0.16, height * 0.115);
   const foot = height * (isWide ? 0.68 : 0.71);
-  const look = labelLook(pack.style, {half: width / 2, foot, bottom: height}, inksOf(pack.colour));
+  const look = labelLook(
+    pack.style,
+    {half: width / 2, foot, bottom: face.height},
+    inksOf(pack.colour),
+  );
   const headingBottom = foot - (isWide ? 13 : radius + 7);
   const contents = isWide
     ? {x: -radius - 8, y: (foot + height) / 2 + 4, width: textWidth - radius * 3, size: 20}
     : {y: (foot + radius + height) / 2, width: textWidth * 0.75, size: radius * 0.72};
   return [
-    path(slab(width, 0, height), look.ground),
+    path(slab(width, 0, face.height), look.ground),
     look.pattern,
     ...heading(pack, look, textWidth, headroom + height * 0.06, headingBottom),
     isWide

@@ -94,7 +94,7 @@ const LABEL_STYLES = {
         `Q${half * 0.5} ${foot + start + 22} ${half} ${foot - rise}`,
         fill,
       );
-    return onLight(WHITE, main, sweep(-8, 44, soft), sweep(-4, 28, light), sweep(0, 12, main));
+    return onLight(WHITE, main, sweep(-8, 28, soft), sweep(-4, 17, light), sweep(0, 6, main));
   },
   sunrise: ({half, foot}, {main, deep, light, soft}) => {
     const radius = half * 2.4;

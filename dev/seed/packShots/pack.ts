@@ -34,4 +34,6 @@ export type Face = {
   margin: number;
   /** Kept clear of text at the top, for a shoulder or a seal. */
   headroom?: number;
+  /** Kept clear of text at the bottom, for a rounded base. */
+  footroom?: number;
 };

@@ -24,20 +24,18 @@ const lid = (width: number, top: number, bottom: number, side: string, face: str
 
 export const jar: Shape = ({inks, print}) => [
   group(
-    'translate(0 -40)',
+    'translate(0 -28)',
     groundShadow(226, -6, 19),
     solid(
       'round',
-      'M-122-176H122V-44C122-8 80 0 0 0S-122-8-122-44Z',
+      'M-122-200H122V-44C122-8 80 0 0 0S-122-8-122-44Z',
       WHITE,
-      // Printed twice, so that the label's foot also colours the jar's rounded base.
-      print(-144, {width: 244, height: 144, margin: 26}),
-      print(-154, {width: 244, height: 144, margin: 26, headroom: 8}),
-      path(wall(244, -176, -154), inks.soft),
-      path(wall(244, -176, -162), NIGHT, 0.2),
+      print(-178, {width: 244, height: 178, margin: 26, headroom: 12, footroom: 12}),
+      path(wall(244, -200, -178), inks.soft),
+      path(wall(244, -200, -186), NIGHT, 0.2),
     ),
-    lid(254, -218, -166, inks.main, inks.light),
-    glint('M-92-200v32', 7),
+    lid(254, -242, -190, inks.main, inks.light),
+    glint('M-92-224v32', 7),
   ),
 ];
 
@@ -48,7 +46,7 @@ export const can: Shape = ({inks, print}) => [
     'round',
     wall(216, -274, -26),
     WHITE,
-    print(-264, {width: 216, height: 251, margin: 20, headroom: 14}),
+    print(-264, {width: 216, height: 251, margin: 20, headroom: 14, footroom: 6}),
     path(slab(216, -274, -264), SILVER),
   ),
   solid('round', wall(220, -274, -261), SILVER),
