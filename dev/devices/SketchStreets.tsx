@@ -9,7 +9,7 @@ const GRID = STREETS.map((at, index) =>
     : `M${at} 0l9 200l-6 134M70 ${at - 3}l130 -5l200 8`,
 ).join('');
 const AVENUES =
-  'M108 0C108 120 150 280 108 400M0 186C140 186 260 140 400 186M0 330L290 400M290 0C330 60 300 250 400 330';
+  'M118 0C88 130 148 270 118 400M0 186C130 220 270 152 400 186M0 340L80 400M80 0C200 90 280 250 400 340';
 
 /** Invented streets that move and scale with the map. Only the pins' places are real. */
 export const SketchStreets = ({centre, scale}: Viewport): ReactNode => {
