@@ -1,5 +1,6 @@
 import type {Category} from '@patli/domain';
 import {Check, Column, Entity, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {Violations} from '../database/violations.ts';
 
 @Entity('products')
 @Check('products_price', 'price_cents > 0')
@@ -9,11 +10,19 @@ import {Check, Column, Entity, Index, PrimaryGeneratedColumn} from 'typeorm';
 )
 @Index('products_sku', {synchronize: false})
 @Index('products_search', {synchronize: false})
-@Index('products_by_name', ['sortName', 'id'])
+@Index('products_by_name', ['sortName', 'id', 'active'])
 @Index('products_by_price', ['priceCents', 'id'])
 @Index('products_by_category_name', ['category', 'sortName', 'id'], {where: 'active'})
 @Index('products_by_category_price', ['category', 'priceCents', 'id'], {where: 'active'})
 @Index('products_by_formula_price', ['formula', 'priceCents', 'id'], {where: 'active'})
+@Violations({
+  products_sku: {
+    status: 409,
+    code: 'sku_taken',
+    field: 'sku',
+    message: 'Another product has this SKU',
+  },
+})
 export class ProductEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -49,6 +49,12 @@ export type ProductJson = Omit<Product, 'thumbnailUrl' | 'unitPriceCents' | 'ser
 
 export type Viewer = Shopper & {hasPostcode: boolean};
 
+export const viewerOf = (
+  now: number,
+  caller: {isMember: boolean} | null,
+  postcode?: string,
+): Viewer => ({now, isMember: caller?.isMember ?? false, hasPostcode: postcode !== undefined});
+
 /** Completes `json`, in place, as the API's `Product`. */
 export const toProduct = (json: ProductJson, viewer: Viewer): Product =>
   Object.assign(json, {

@@ -4,7 +4,7 @@ import {ProductEntity} from '../catalogue/product.entity.ts';
 @Entity('favourites')
 export class FavouriteEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey('users', 'id', {name: 'favourites_user', onDelete: 'CASCADE'})
+  @ForeignKey('users', 'id', {onDelete: 'CASCADE'})
   userId!: string;
 
   @PrimaryColumn('uuid')

@@ -1,5 +1,5 @@
 import type {CalendarDate, Category} from '@patli/domain';
-import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {Check, Column, Entity, Index, JoinColumn, ManyToOne, PrimaryGeneratedColumn} from 'typeorm';
 import {ProductEntity} from '../catalogue/product.entity.ts';
 
 const SET_BY_TRIGGER = {insert: false, update: false};
@@ -18,8 +18,11 @@ export class OfferEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => ProductEntity, {name: 'offers_product'})
   productId!: string;
+
+  @ManyToOne(() => ProductEntity, {nullable: false})
+  @JoinColumn({foreignKeyConstraintName: 'offers_product'})
+  product!: ProductEntity;
 
   @Column('int')
   offerPriceCents!: number;

@@ -25,7 +25,3 @@ export const zoneJsonSql = (zone: string): string => `
       SELECT json_build_object('hours', hours, 'timeZone', time_zone) FROM branches
       WHERE branches.id = ${zone}.branch_id AND ${zone}.zone_type = 'express')
   ) END`;
-
-/** The id of the branch whose stock serves the SQL expression `postcode`. */
-export const servingBranchSql = (postcode: string): string =>
-  `(SELECT branch_id FROM ${zoneSql(postcode)} serving)`;

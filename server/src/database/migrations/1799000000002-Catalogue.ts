@@ -27,7 +27,7 @@ const PRODUCTS = `
   );
   CREATE UNIQUE INDEX products_sku ON products (upper(sku));
   CREATE INDEX products_search ON products USING gin (search);
-  CREATE INDEX products_by_name ON products (sort_name, id);
+  CREATE INDEX products_by_name ON products (sort_name, id, active);
   CREATE INDEX products_by_price ON products (price_cents, id);
   CREATE INDEX products_by_category_name ON products (category, sort_name, id) WHERE active;
   CREATE INDEX products_by_category_price ON products (category, price_cents, id) WHERE active;
@@ -46,7 +46,7 @@ const PRODUCTS = `
   );
 
   CREATE TABLE favourites (
-    user_id uuid CONSTRAINT favourites_user REFERENCES users ON DELETE CASCADE,
+    user_id uuid REFERENCES users ON DELETE CASCADE,
     product_id uuid CONSTRAINT favourites_product REFERENCES products,
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (user_id, product_id)

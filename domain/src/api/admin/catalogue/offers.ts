@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {formatMoney} from '../../../money.ts';
 import {dateField, idField, priceField} from '../../fields.ts';
 import {adminListQuerySchema} from '../list.ts';
 import {productLabelShape} from './products.ts';
@@ -10,6 +11,25 @@ const offerFields = z.object({
   endsAt: dateField.describe('The last day on which the offer is live'),
   membersOnly: z.boolean(),
 });
+
+export type OfferFields = z.infer<typeof offerFields>;
+
+export type OfferFault = {
+  code: 'offer_not_lower' | 'offer_dates_reversed';
+  field: keyof OfferFields;
+  message: string;
+};
+
+/** Why this offer cannot be made on a product with this list price, if it cannot. */
+export const offerFault = (offer: OfferFields, listPriceCents: number): OfferFault | null => {
+  if (offer.offerPriceCents >= listPriceCents) {
+    const message = `The offer price must be below the list price, ${formatMoney(listPriceCents, 'en')}`;
+    return {code: 'offer_not_lower', field: 'offerPriceCents', message};
+  }
+  return offer.endsAt < offer.startsAt
+    ? {code: 'offer_dates_reversed', field: 'endsAt', message: 'The offer ends before it starts'}
+    : null;
+};
 
 export const offerInputSchema = offerFields.partial({membersOnly: true});
 export type OfferInput = z.infer<typeof offerInputSchema>;

@@ -1,0 +1,90 @@
+import {Injectable} from '@nestjs/common';
+import type {
+  AdminRewardRule,
+  AdminRewardRuleQuery,
+  Page,
+  RewardRuleInput,
+  RewardRulePatch,
+} from '@patli/domain/api';
+import {AuditService} from '../audit/audit.service.ts';
+import {namedProduct, productLabel, whereProductMatches} from '../catalogue/productReferences.ts';
+import {adminList, type AdminListOptions} from '../database/adminList.ts';
+import {Database} from '../database/database.service.ts';
+import {ApiError, type Caller, found} from '../http/index.ts';
+import {RewardRuleEntity} from './rewardRule.entity.ts';
+
+const subject = 'reward-rules';
+
+const LIST: AdminListOptions = {
+  sortable: {
+    productName: 'product.sortName',
+    buyQty: 'rule.buyQty',
+    freeQty: 'rule.freeQty',
+    active: 'rule.active',
+  },
+  defaultSort: ['productName', 'asc'],
+};
+
+const toItem = ({product, ...rule}: RewardRuleEntity): AdminRewardRule => ({
+  ...rule,
+  ...productLabel(product),
+});
+
+@Injectable()
+export class AdminRewardRulesService {
+  constructor(
+    private readonly database: Database,
+    private readonly audit: AuditService,
+  ) {}
+
+  list(query: AdminRewardRuleQuery): Promise<Page<AdminRewardRule>> {
+    const {productId, active} = query;
+    const builder = this.withProducts();
+    if (productId) builder.andWhere({productId});
+    if (active !== undefined) builder.andWhere({active});
+    whereProductMatches(builder, query.q);
+    return adminList(builder, query, LIST, toItem);
+  }
+
+  async get(id: string): Promise<AdminRewardRule> {
+    return toItem(found(await this.withProducts().where({id}).getOne()));
+  }
+
+  create(operator: Caller, input: RewardRuleInput): Promise<AdminRewardRule> {
+    return this.database.transaction(async tx => {
+      const product = await namedProduct(tx, input.productId);
+      const rule = await tx.manager.save(tx.manager.create(RewardRuleEntity, input));
+      await this.audit.record(tx, operator, {subject, subjectId: rule.id, after: rule});
+      return toItem({...rule, product});
+    });
+  }
+
+  async update(operator: Caller, id: string, patch: RewardRulePatch): Promise<AdminRewardRule> {
+    await this.database.transaction(async tx => {
+      const before = found(
+        await tx.manager.findOne(RewardRuleEntity, {
+          where: {id},
+          lock: {mode: 'for_no_key_update'},
+        }),
+      );
+      const after = {...before, ...patch};
+      if (after.productId !== before.productId) {
+        throw new ApiError({
+          status: 422,
+          code: 'rule_product_fixed',
+          field: 'productId',
+          message: "Members' progress belongs to this product. End the rule and make another",
+        });
+      }
+      await tx.manager.save(RewardRuleEntity, after);
+      await this.audit.record(tx, operator, {subject, subjectId: id, before, after});
+    });
+    return this.get(id);
+  }
+
+  private withProducts() {
+    return this.database.manager
+      .createQueryBuilder(RewardRuleEntity, 'rule')
+      .leftJoinAndSelect('rule.product', 'product');
+  }
+}

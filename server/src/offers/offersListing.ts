@@ -1,0 +1,61 @@
+import type {OffersQuery} from '@patli/domain/api';
+import {
+  capPast,
+  directionOf,
+  inCategorySql,
+  type Listing,
+  type ListingContext,
+} from '../catalogue/listing.ts';
+import {discountedSql, unitPriceSql} from './offerSql.ts';
+
+const COUNT_STEP = 100;
+const SHARE_PAID = 'o.offer_price_cents::float8 / o.list_price_cents';
+
+export const offersListing = (
+  context: ListingContext,
+  {category, sort, membersOnly, advertisable}: Omit<OffersQuery, 'page'>,
+): Listing => {
+  const {now, isMember, reach} = context;
+  const cap = capPast(reach, COUNT_STEP);
+  const limit = `LIMIT ${cap + 1}`;
+  const direction = directionOf(sort);
+  const bySaving = sort === 'saving';
+  const walk = {
+    scope: advertisable ? 'p.active AND NOT p.requires_prescription' : 'p.active',
+    offerScope: inCategorySql(context, 'o', category),
+    key: bySaving ? SHARE_PAID : 'o.offer_price_cents',
+    direction,
+  };
+  const publicPrice = unitPriceSql({now, isMember: 'false'});
+  const memberOffers = (scope: string, key: string): string =>
+    discountedSql(
+      {now, isMember: 'true'},
+      {
+        scope: `${walk.scope} AND ${scope}`,
+        offerScope: `${walk.offerScope} AND o.members_only`,
+        key,
+        direction,
+      },
+    );
+
+  // Where only members save, others pay the list price: they sort at that price, or last by saving.
+  const forMembersAlone = memberOffers(
+    `${publicPrice} = p.price_cents`,
+    bySaving ? SHARE_PAID : 'o.list_price_cents',
+  );
+  const listed = membersOnly
+    ? memberOffers(`${publicPrice} > o.offer_price_cents`, walk.key)
+    : `(${discountedSql(context, walk)} ${limit})
+      UNION ALL (SELECT * FROM (${forMembersAlone} ${limit}) teasers WHERE NOT ${isMember}
+        ORDER BY key ${direction}, id ${direction})
+      ${bySaving ? '' : `ORDER BY key ${direction}, id ${direction}`}`;
+
+  return {
+    shared: [`listed AS (${listed} ${limit})`],
+    ordered: 'SELECT id FROM listed',
+    counted: 'SELECT FROM listed',
+    cap,
+    nextChangeAt: `least((SELECT min(live_from) FROM offers WHERE live_from > ${now}),
+      (SELECT min(live_until) FROM offers WHERE live_until > ${now}))`,
+  };
+};
