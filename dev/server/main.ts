@@ -1,6 +1,7 @@
+import {closeOnSignals} from '../../server/src/shutdown.ts';
 import {exitWithError} from '../../server/src/startupError.ts';
 import {startDevServer} from './startDevServer.ts';
 
 const server = await startDevServer().catch(exitWithError);
+closeOnSignals(server.close);
 console.log(`Patli API: ${server.url}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);

@@ -1,5 +1,6 @@
 import {AddressEntity} from '../addresses/address.entity.ts';
 import {AuditEntryEntity} from '../audit/auditEntry.entity.ts';
+import {AppleRevocationEntity} from '../identity/appleRevocation.entity.ts';
 import {IdentityEntity} from '../identity/identity.entity.ts';
 import {ResetCodeEntity} from '../passwords/resetCode.entity.ts';
 import {PushTokenEntity} from '../sessions/pushToken.entity.ts';
@@ -9,6 +10,7 @@ import {UserEntity} from './user.entity.ts';
 
 export const ACCOUNT_ENTITIES = [
   AddressEntity,
+  AppleRevocationEntity,
   AuditEntryEntity,
   IdentityEntity,
   PushTokenEntity,

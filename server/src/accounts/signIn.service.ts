@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import type {LoginBody, RegisterBody, Session} from '@patli/domain/api';
 import {Clock} from '../clock.ts';
 import {Database} from '../database/database.service.ts';
-import {ApiError} from '../http/index.ts';
+import {ApiError, type Caller} from '../http/index.ts';
 import {hashSecret, matchesSecret} from '../passwords/secretHash.ts';
 import {SessionsService} from '../sessions/sessions.service.ts';
 import {lockUser} from './lockUser.ts';
@@ -35,5 +35,9 @@ export class SignInService {
       if (!user || user.passwordHash !== checked) throw new ApiError('wrong_credentials');
       return this.sessions.start(tx, user);
     });
+  }
+
+  logOut({sessionId}: Caller): Promise<void> {
+    return this.database.transaction(tx => this.sessions.end(tx, {id: sessionId}));
   }
 }

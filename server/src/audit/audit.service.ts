@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {Injectable} from '@nestjs/common';
 import type {AuditEntry, AuditQuery, Page} from '@patli/domain/api';
 import {Clock} from '../clock.ts';
@@ -6,6 +5,7 @@ import {adminList, type AdminListOptions} from '../database/adminList.ts';
 import {Database, type Transaction} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
 import {AuditEntryEntity} from './auditEntry.entity.ts';
+import {changedFields} from './changedFields.ts';
 
 type Change = {
   subject: string;
@@ -20,15 +20,6 @@ const LIST: AdminListOptions = {
   sortable: {at: 'entry.position', subject: 'entry.subject', operatorEmail: 'entry.operatorEmail'},
   defaultSort: ['at', 'desc'],
   searchable: ['entry.operatorEmail'],
-};
-
-const changedFields = (before: object, after: object): AuditEntry['changes'] => {
-  const previous = new Map(Object.entries(before));
-  return Object.fromEntries(
-    Object.entries(after)
-      .map(([field, to]) => [field, {from: previous.get(field) ?? null, to}] as const)
-      .filter(([, {from, to}]) => to !== undefined && !isDeepStrictEqual(from, to)),
-  );
 };
 
 const toEntry = ({position, at, changes, ...entry}: AuditEntryEntity): AuditEntry => ({

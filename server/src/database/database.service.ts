@@ -1,21 +1,15 @@
-import {createHash} from 'node:crypto';
 import {Injectable, Logger, type OnApplicationShutdown} from '@nestjs/common';
-import type {Pool, PoolClient} from 'pg';
+import type {Pool} from 'pg';
 import {DataSource, type EntityManager} from 'typeorm';
 import {isDeadlock} from './databaseErrors.ts';
+import {queryOn, type RunStatement} from './statement.ts';
 
-/** SQL that each connection parses and plans once. `row` only carries the type. */
-export type Statement<Row> = {name: string; text: string; row?: Row};
-
-export const statement = <Row = never>(text: string): Statement<Row> => ({
-  name: createHash('sha256').update(text).digest('base64url'),
-  text,
-});
+export {type Statement, statement} from './statement.ts';
 
 /** What the database and a transaction have in common, for code that can run in either. */
 export type Queryable = {
   manager: EntityManager;
-  query: <Row>(statement: Statement<Row>, values?: unknown[]) => Promise<Row[]>;
+  query: RunStatement;
 };
 
 export type Transaction = Queryable & {
@@ -25,17 +19,12 @@ export type Transaction = Queryable & {
 
 const DEADLOCK_RETRIES = 2;
 
-const queryOn =
-  (connection: Pool | PoolClient): Queryable['query'] =>
-  async ({name, text}, values) =>
-    (await connection.query({name, text, values})).rows;
-
 @Injectable()
 export class Database implements Queryable, OnApplicationShutdown {
   readonly manager: EntityManager;
   /** TypeORM's own pool, for libraries that speak node-postgres. */
   readonly pool: Pool;
-  readonly query: Queryable['query'];
+  readonly query: RunStatement;
   private readonly logger = new Logger(Database.name);
 
   constructor(private readonly dataSource: DataSource) {

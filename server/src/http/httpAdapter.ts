@@ -3,6 +3,7 @@ import type {FastifyInstance, FastifyReply} from 'fastify';
 import type {Logger} from 'pino';
 import type {Clock} from '../clock.ts';
 import type {Config} from '../config.ts';
+import {limitFloods} from '../limits/floodLimit.ts';
 import {ApiError} from './apiError.ts';
 import {sendError} from './error.filter.ts';
 import {MAX_BODY_BYTES, parseJsonBodies} from './jsonBody.ts';
@@ -33,6 +34,7 @@ export const createHttpAdapter = (config: Config, clock: Clock, logger: Logger):
     stamp(reply);
     done();
   });
+  limitFloods(fastify, config.rateLimits);
   // The route's pattern, never its URL: ids and search words say what someone buys.
   fastify.addHook('onResponse', ({method, routeOptions}, {statusCode, elapsedTime}, done) => {
     logger.info({method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime)});

@@ -16,3 +16,8 @@ export type AppleProvider = IdentityProvider & {
 };
 
 export type IdentityProviders = {apple: AppleProvider | null; google: IdentityProvider | null};
+
+export const ISSUERS: Record<ProviderName, [string, ...string[]]> = {
+  apple: ['https://appleid.apple.com'],
+  google: ['https://accounts.google.com', 'accounts.google.com'],
+};

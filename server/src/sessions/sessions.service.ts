@@ -1,7 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {DAY_MS, HOUR_MS} from '@patli/domain';
-import type {Role, Session} from '@patli/domain/api';
+import type {PushTokenBody, Role, Session} from '@patli/domain/api';
 import type {FindOptionsWhere} from 'typeorm';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {toUser} from '../accounts/toUser.ts';
@@ -14,6 +14,7 @@ import {
   type Transaction,
 } from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
+import {PushTokenEntity} from './pushToken.entity.ts';
 import {SessionEntity} from './session.entity.ts';
 
 /** How long a session lasts unused. An operator's sits in a shared browser, so it is short. */
@@ -59,6 +60,15 @@ export class SessionsService {
       await this.database.manager.update(SessionEntity, caller.sessionId, {expiresAt});
     }
     return caller;
+  }
+
+  /** A session has one push token, and a token belongs to the session that sent it last. */
+  attachPushToken(caller: Caller, pushToken: PushTokenBody): Promise<void> {
+    const {id: userId, sessionId} = caller;
+    return this.database.transaction(async ({manager}) => {
+      await manager.delete(PushTokenEntity, {sessionId});
+      await manager.upsert(PushTokenEntity, {...pushToken, userId, sessionId}, ['token']);
+    });
   }
 
   /** Ends sessions together with their push tokens and sockets. */
