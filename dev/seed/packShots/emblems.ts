@@ -1,11 +1,13 @@
 import {circle, group, line, path, repeat} from './svg.ts';
 
+const scoredTablet = (ink: string) =>
+  repeat(2, half => group(`rotate(${half * 180})`, path('M-6.95-.7a7 7 0 0 1 13.9 0Z', ink)));
+
 /** Each is drawn around the origin, about 10 units in every direction. */
 const EMBLEMS = {
   tablet: ink =>
-    repeat(2, half =>
-      group(`rotate(${half * 180 - 45})`, path('M-10.4-1.1a10.5 10.5 0 0 1 20.8 0Z', ink)),
-    ),
+    group('translate(-4.6 4.6) rotate(60)', scoredTablet(ink)) +
+    group('translate(5.4 -5.4) rotate(-15) scale(.85)', scoredTablet(ink)),
   capsule: ink =>
     group(
       'rotate(45)',

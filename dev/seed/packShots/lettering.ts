@@ -39,10 +39,8 @@ const shape = (text: string, {weight = 'bold', tracking = 0}: Setting) => {
   return {font, placed, ems: pen / font.unitsPerEm - tracking};
 };
 
-type FittedText = {lines: string[]; size: number; width: number};
-
 /** The line breaks and the largest size at which the text stays inside its space. */
-export const fitText = (text: string, setting: Setting): FittedText => {
+const fitText = (text: string, setting: Setting) => {
   const words = setting.height ? text.split(' ') : [text];
   const measured = words.map(word => ({text: word, ems: shape(word, setting).ems}));
   const space = shape(' ', setting).ems;
@@ -58,7 +56,7 @@ export const fitText = (text: string, setting: Setting): FittedText => {
     const width = Math.max(...lines.map(({ems}) => ems)) * size;
     const isLowEnough = lines.length * size * LEADING <= (setting.height ?? Infinity);
     if (width <= setting.width && isLowEnough) {
-      return {lines: lines.map(line => line.text), size, width};
+      return {lines: lines.map(line => line.text), size};
     }
   }
 };

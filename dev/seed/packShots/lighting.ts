@@ -63,7 +63,7 @@ export const solid = (
   line(outline, NIGHT, 0.8, 0.13);
 
 export const groundShadow = (width: number, cy = 0, ry = 13): string =>
-  element('ellipse', {cx: 4, cy, rx: width * 0.62 + 12, ry, fill: 'url(#shadow)'});
+  element('ellipse', {cx: 4, cy, rx: width * 0.55 + 20, ry, fill: 'url(#shadow)'});
 
 export const glint = (d: string, width = 5): string => line(d, WHITE, width, 0.45);
 
