@@ -4,6 +4,7 @@ import {withConnectionAdvice} from '../../server/src/database/connectionAdvice.t
 import {Database} from '../../server/src/database/database.service.ts';
 import type {Environment} from '../../server/src/environment.ts';
 import {listen} from '../../server/src/listen.ts';
+import {seedShop} from '../seed/seedShop.ts';
 import {consultationSite} from './consultationSite.ts';
 import {createDatabaseIfMissing} from './databases.ts';
 import {createDevClock} from './devClock.ts';
@@ -43,6 +44,7 @@ export const startDevServer = async (overrides: Environment = {}): Promise<DevSe
   }
 
   await app.init();
+  await seedShop(app);
   const url = await listen(app, config);
   await consultationSite.pointSettingAt(app.get(Database).manager, url);
   return {
