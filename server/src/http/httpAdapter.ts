@@ -22,9 +22,12 @@ export const createHttpAdapter = (config: Config, clock: Clock, logger: Logger):
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     multipart: true,
     skipMiddie: true,
-    // A path that cannot be decoded names nothing.
+    // A path that cannot be decoded names nothing. No hook runs for it.
     frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
-      sendError(stamp(reply), new ApiError('not_found')),
+      sendError(
+        stamp(reply).header('X-Content-Type-Options', 'nosniff'),
+        new ApiError('not_found'),
+      ),
   });
 
   const fastify = adapter.getInstance<FastifyInstance>();

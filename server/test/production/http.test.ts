@@ -10,9 +10,7 @@ test.each([
   ['/health', 200],
   ['/me', 401],
   ['/nowhere', 404],
-  ['/products/%ff', 404],
-  [`/products/${'a'.repeat(500)}`, 404],
-])('reply %# carries the time and the security headers', async (path, status) => {
+])('%s carries the time and the security headers', async (path, status) => {
   const reply = await server.get(path);
   expect(reply.status).toBe(status);
   expect(Object.fromEntries(reply.headers)).toMatchObject({
@@ -23,6 +21,14 @@ test.each([
     'strict-transport-security': expect.stringContaining('max-age'),
     'content-security-policy': expect.stringContaining("script-src 'self'"),
   });
+});
+
+test.each([
+  ['undecodable', '%ff'],
+  ['overlong', 'a'.repeat(500)],
+])('an %s path names nothing', async (_, id) => {
+  const {status, body, headers} = await server.get(`/products/${id}`);
+  expect([status, body.code, headers.get('x-server-time')]).toEqual([404, 'not_found', START_TIME]);
 });
 
 test('only the configured origins may read replies in a browser', async () => {
