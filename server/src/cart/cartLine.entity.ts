@@ -5,11 +5,11 @@ import {ProductEntity} from '../catalogue/product.entity.ts';
 @Check('cart_lines_qty', 'qty BETWEEN 1 AND 20')
 export class CartLineEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey('users', 'id', {name: 'cart_lines_user', onDelete: 'CASCADE'})
+  @ForeignKey('users', 'id', {onDelete: 'CASCADE'})
   userId!: string;
 
   @PrimaryColumn('uuid')
-  @ForeignKey(() => ProductEntity, {name: 'cart_lines_product'})
+  @ForeignKey(() => ProductEntity)
   productId!: string;
 
   @Column('int')

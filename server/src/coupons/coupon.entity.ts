@@ -1,5 +1,6 @@
 import type {CouponType} from '@patli/domain';
 import {Check, Column, Entity, PrimaryGeneratedColumn, Unique} from 'typeorm';
+import {Violations} from '../database/violations.ts';
 
 /** Its uses are the orders that carry it and are not cancelled. */
 @Entity('coupons')
@@ -8,6 +9,20 @@ import {Check, Column, Entity, PrimaryGeneratedColumn, Unique} from 'typeorm';
 @Check('coupons_type', "type IN ('percent', 'fixed')")
 @Check('coupons_amounts', 'value > 0 AND min_subtotal_cents >= 0 AND max_uses_per_user > 0')
 @Check('coupons_dates', 'valid_from <= valid_to')
+@Violations({
+  coupons_code: {
+    status: 409,
+    code: 'coupon_code_taken',
+    field: 'code',
+    message: 'Another coupon has this code',
+  },
+  coupons_dates: {
+    status: 422,
+    code: 'dates_reversed',
+    field: 'validTo',
+    message: 'The coupon ends before it starts',
+  },
+})
 export class CouponEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

@@ -7,16 +7,16 @@ import {RewardRuleEntity} from '../offers/rewardRule.entity.ts';
 @Check('reward_progress_units', 'units_counted >= 0 AND free_available >= 0')
 export class RewardProgressEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey('users', 'id', {name: 'reward_progress_user', onDelete: 'CASCADE'})
+  @ForeignKey('users', 'id', {onDelete: 'CASCADE'})
   userId!: string;
 
   @PrimaryColumn('uuid')
-  @ForeignKey(() => ProductEntity, {name: 'reward_progress_product'})
+  @ForeignKey(() => ProductEntity)
   productId!: string;
 
   /** The rule under which units were last counted. */
   @Column('uuid')
-  @ForeignKey(() => RewardRuleEntity, {name: 'reward_progress_rule'})
+  @ForeignKey(() => RewardRuleEntity)
   ruleId!: string;
 
   @Column('int')

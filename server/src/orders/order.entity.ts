@@ -65,7 +65,7 @@ export class OrderEntity {
   serial!: number;
 
   @Column('uuid', {nullable: true})
-  @ForeignKey('users', 'id', {name: 'orders_user', onDelete: 'SET NULL'})
+  @ForeignKey('users', 'id', {onDelete: 'SET NULL'})
   userId!: string | null;
 
   @Column('text')
@@ -81,14 +81,14 @@ export class OrderEntity {
   addressSnapshot!: AddressSnapshot | null;
 
   @Column('uuid')
-  @ForeignKey(() => BranchEntity, {name: 'orders_branch'})
+  @ForeignKey(() => BranchEntity)
   branchId!: string;
 
   @Column('text')
   mode!: DeliveryMode;
 
   @Column('uuid', {nullable: true})
-  @ForeignKey(() => SlotEntity, {name: 'orders_slot'})
+  @ForeignKey(() => SlotEntity)
   slotId!: string | null;
 
   @Column('bigint', AS_NUMBER)
@@ -107,7 +107,7 @@ export class OrderEntity {
   totalCents!: number;
 
   @Column('uuid', {nullable: true})
-  @ForeignKey(() => CouponEntity, {name: 'orders_coupon'})
+  @ForeignKey(() => CouponEntity)
   couponId!: string | null;
 
   @Column('text', {nullable: true})

@@ -8,11 +8,11 @@ import {OrderEntity} from './order.entity.ts';
 @Check('order_lines_prices', 'unit_price_cents BETWEEN 1 AND list_price_cents')
 export class OrderLineEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey(() => OrderEntity, {name: 'order_lines_order'})
+  @ForeignKey(() => OrderEntity)
   orderId!: string;
 
   @PrimaryColumn('uuid')
-  @ForeignKey(() => ProductEntity, {name: 'order_lines_product'})
+  @ForeignKey(() => ProductEntity)
   productId!: string;
 
   @Column('int')

@@ -7,7 +7,7 @@ import {OrderEntity} from './order.entity.ts';
 @Check('order_steps_actor', "actor IN ('customer', 'operator', 'system')")
 export class OrderStepEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey(() => OrderEntity, {name: 'order_steps_order'})
+  @ForeignKey(() => OrderEntity)
   orderId!: string;
 
   /** Counted from 1. */

@@ -16,7 +16,7 @@ export class ChargeEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => OrderEntity, {name: 'charges_order'})
+  @ForeignKey(() => OrderEntity)
   orderId!: string;
 
   @Column('text')

@@ -10,7 +10,7 @@ export class SlotEntity {
   id!: string;
 
   @Column('uuid')
-  @ForeignKey(() => BranchEntity, {name: 'slots_branch'})
+  @ForeignKey(() => BranchEntity)
   branchId!: string;
 
   @Column('timestamptz')

@@ -4,12 +4,12 @@ import {SlotEntity} from './slot.entity.ts';
 @Entity('slot_holds')
 export class SlotHoldEntity {
   @PrimaryColumn('uuid')
-  @ForeignKey('users', 'id', {name: 'slot_holds_user', onDelete: 'CASCADE'})
+  @ForeignKey('users', 'id', {onDelete: 'CASCADE'})
   userId!: string;
 
   @Column('uuid')
   @Index('slot_holds_by_slot')
-  @ForeignKey(() => SlotEntity, {name: 'slot_holds_slot'})
+  @ForeignKey(() => SlotEntity)
   slotId!: string;
 
   @Column('timestamptz')

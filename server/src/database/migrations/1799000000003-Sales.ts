@@ -2,8 +2,8 @@ import type {MigrationInterface, QueryRunner} from 'typeorm';
 
 const SHOPPING = `
   CREATE TABLE cart_lines (
-    user_id uuid CONSTRAINT cart_lines_user REFERENCES users ON DELETE CASCADE,
-    product_id uuid CONSTRAINT cart_lines_product REFERENCES products,
+    user_id uuid REFERENCES users ON DELETE CASCADE,
+    product_id uuid REFERENCES products,
     qty int NOT NULL CONSTRAINT cart_lines_qty CHECK (qty BETWEEN 1 AND 20),
     unit_price_cents int NOT NULL,
     position int NOT NULL,
@@ -27,9 +27,9 @@ const SHOPPING = `
   );
 
   CREATE TABLE reward_progress (
-    user_id uuid CONSTRAINT reward_progress_user REFERENCES users ON DELETE CASCADE,
-    product_id uuid CONSTRAINT reward_progress_product REFERENCES products,
-    rule_id uuid NOT NULL CONSTRAINT reward_progress_rule REFERENCES reward_rules,
+    user_id uuid REFERENCES users ON DELETE CASCADE,
+    product_id uuid REFERENCES products,
+    rule_id uuid NOT NULL REFERENCES reward_rules,
     units_counted int NOT NULL,
     free_available int NOT NULL,
     PRIMARY KEY (user_id, product_id),
@@ -39,7 +39,7 @@ const SHOPPING = `
 const SLOTS = `
   CREATE TABLE slots (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    branch_id uuid NOT NULL CONSTRAINT slots_branch REFERENCES branches,
+    branch_id uuid NOT NULL REFERENCES branches,
     starts_at timestamptz NOT NULL,
     ends_at timestamptz NOT NULL,
     capacity int,
@@ -52,8 +52,8 @@ const SLOTS = `
   CREATE INDEX slots_by_end ON slots (ends_at);
 
   CREATE TABLE slot_holds (
-    user_id uuid PRIMARY KEY CONSTRAINT slot_holds_user REFERENCES users ON DELETE CASCADE,
-    slot_id uuid NOT NULL CONSTRAINT slot_holds_slot REFERENCES slots,
+    user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    slot_id uuid NOT NULL REFERENCES slots,
     expires_at timestamptz NOT NULL
   );
   CREATE INDEX slot_holds_by_slot ON slot_holds (slot_id)`;
@@ -62,21 +62,21 @@ const ORDERS = `
   CREATE TABLE orders (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     serial serial CONSTRAINT orders_serial UNIQUE,
-    user_id uuid CONSTRAINT orders_user REFERENCES users ON DELETE SET NULL,
+    user_id uuid REFERENCES users ON DELETE SET NULL,
     idempotency_key text NOT NULL,
     request_hash text NOT NULL,
     status text NOT NULL CONSTRAINT orders_status CHECK (status IN ('pending', 'confirmed',
       'preparing', 'out_for_delivery', 'delivered', 'cancelled', 'payment_failed')),
     address_snapshot jsonb,
-    branch_id uuid NOT NULL CONSTRAINT orders_branch REFERENCES branches,
+    branch_id uuid NOT NULL REFERENCES branches,
     mode text NOT NULL CONSTRAINT orders_mode CHECK (mode IN ('express', 'scheduled', 'national')),
-    slot_id uuid CONSTRAINT orders_slot REFERENCES slots,
+    slot_id uuid REFERENCES slots,
     subtotal_cents bigint NOT NULL,
     discount_cents bigint NOT NULL,
     reward_discount_cents bigint NOT NULL,
     shipping_cents bigint NOT NULL,
     total_cents bigint NOT NULL,
-    coupon_id uuid CONSTRAINT orders_coupon REFERENCES coupons,
+    coupon_id uuid REFERENCES coupons,
     coupon_code text,
     payment_method text NOT NULL CONSTRAINT orders_payment_method CHECK (payment_method IN
       ('card_online', 'cash_on_delivery', 'card_on_delivery', 'voucher_on_delivery')),
@@ -112,8 +112,8 @@ const ORDERS = `
   CREATE INDEX orders_by_slot ON orders (slot_id) WHERE slot_id IS NOT NULL;
 
   CREATE TABLE order_lines (
-    order_id uuid CONSTRAINT order_lines_order REFERENCES orders,
-    product_id uuid CONSTRAINT order_lines_product REFERENCES products,
+    order_id uuid REFERENCES orders,
+    product_id uuid REFERENCES products,
     position int NOT NULL,
     qty int NOT NULL,
     free_qty int NOT NULL,
@@ -128,7 +128,7 @@ const ORDERS = `
   );
 
   CREATE TABLE order_steps (
-    order_id uuid CONSTRAINT order_steps_order REFERENCES orders,
+    order_id uuid REFERENCES orders,
     step int,
     status text NOT NULL,
     at timestamptz NOT NULL,
@@ -140,7 +140,7 @@ const ORDERS = `
 
   CREATE TABLE charges (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    order_id uuid NOT NULL CONSTRAINT charges_order REFERENCES orders,
+    order_id uuid NOT NULL REFERENCES orders,
     idempotency_key text NOT NULL,
     request_hash text NOT NULL,
     state text NOT NULL CONSTRAINT charges_state

@@ -1,0 +1,101 @@
+import {Logger, type OnModuleDestroy} from '@nestjs/common';
+import {
+  type OnGatewayConnection,
+  type OnGatewayInit,
+  WebSocketGateway,
+  WebSocketServer,
+} from '@nestjs/websockets';
+import type {OrderStatusEvent} from '@patli/domain/api';
+import {auditTime, exhaustMap, interval, Subject, Subscription} from 'rxjs';
+import type {Server, Socket} from 'socket.io';
+import {AccountEvents} from '../accounts/accountEvents.service.ts';
+import {Clock} from '../clock.ts';
+import {Database, statement} from '../database/database.service.ts';
+import type {Caller} from '../http/index.ts';
+import {SessionsService} from '../sessions/sessions.service.ts';
+import {toIso} from '../toIso.ts';
+
+type Events = {'order:status': (event: OrderStatusEvent) => void; 'queue:changed': () => void};
+type CallerSocket = Socket<object, Events, object, Caller>;
+
+const OPERATORS_ROOM = 'operators';
+const QUEUE_SIGNAL_MS = 250;
+const SESSION_CHECK_MS = 5000;
+
+const DEAD_SESSIONS = statement<{id: string}>(`
+  SELECT id FROM unnest($1::uuid[]) connected (id)
+  WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = connected.id AND expires_at > $2)`);
+
+/** A socket is in the rooms named by its user's id and its session's id. */
+@WebSocketGateway()
+export class OrdersGateway implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy {
+  @WebSocketServer()
+  private readonly server!: Server<object, Events, object, Caller>;
+  private readonly logger = new Logger(OrdersGateway.name);
+  private readonly queueChanges = new Subject<void>();
+  private readonly timers = new Subscription();
+
+  constructor(
+    private readonly sessions: SessionsService,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    events: AccountEvents,
+  ) {
+    events.onSessionsEnded(ids => this.server.in(ids).disconnectSockets(true));
+  }
+
+  afterInit(): void {
+    this.server.use((socket, next) => {
+      this.admit(socket).then(
+        isAdmitted => next(isAdmitted ? undefined : new Error('no_session')),
+        () => next(new Error('unavailable')),
+      );
+    });
+    this.timers.add(
+      this.queueChanges
+        .pipe(auditTime(QUEUE_SIGNAL_MS))
+        .subscribe(() => this.server.to(OPERATORS_ROOM).emit('queue:changed')),
+    );
+    this.timers.add(
+      interval(SESSION_CHECK_MS)
+        .pipe(exhaustMap(() => this.dropExpired()))
+        .subscribe(),
+    );
+  }
+
+  async handleConnection(socket: CallerSocket): Promise<void> {
+    const {id, sessionId, role} = socket.data;
+    await socket.join(role === 'operator' ? [id, sessionId, OPERATORS_ROOM] : [id, sessionId]);
+  }
+
+  onModuleDestroy(): void {
+    this.timers.unsubscribe();
+  }
+
+  tellOwner(userId: string, event: OrderStatusEvent): void {
+    this.server.to(userId).emit('order:status', event);
+  }
+
+  /** Changes that come close together make one signal. */
+  tellOperators(): void {
+    this.queueChanges.next();
+  }
+
+  private async admit(socket: CallerSocket): Promise<boolean> {
+    const {token} = socket.handshake.auth;
+    const caller = typeof token === 'string' ? await this.sessions.findCaller(token) : null;
+    if (caller) socket.data = caller;
+    return caller !== null;
+  }
+
+  private async dropExpired(): Promise<void> {
+    const ids = [...this.server.sockets.sockets.values()].map(socket => socket.data.sessionId);
+    if (ids.length === 0) return;
+    try {
+      const dead = await this.database.query(DEAD_SESSIONS, [ids, toIso(this.clock.now())]);
+      for (const {id} of dead) this.server.local.in(id).disconnectSockets(true);
+    } catch (error) {
+      this.logger.warn("Sockets' sessions could not be checked", error);
+    }
+  }
+}

@@ -1,0 +1,105 @@
+import {Injectable} from '@nestjs/common';
+import type {AdminSlot, AdminSlotsQuery, Page, SlotBody, SlotPatch} from '@patli/domain/api';
+import {AuditService} from '../audit/audit.service.ts';
+import {Clock} from '../clock.ts';
+import {adminList, type AdminListOptions} from '../database/adminList.ts';
+import {
+  Database,
+  type Queryable,
+  statement,
+  type Transaction,
+} from '../database/database.service.ts';
+import {ApiError, type Caller, found} from '../http/index.ts';
+import {BranchEntity} from '../places/branch.entity.ts';
+import {SlotEntity} from './slot.entity.ts';
+import {lockSlot} from './slotPlaces.ts';
+import {offeredSlots, readSlots} from './slotRecords.ts';
+
+const SUBJECT = 'slots';
+
+const LIST: AdminListOptions = {
+  sortable: {start: 'slot.startsAt', end: 'slot.endsAt', branchName: 'branch.name'},
+  defaultSort: ['start', 'asc'],
+  searchable: ['branch.name'],
+};
+
+const ADD_EXTRA = statement<{id: string}>(`
+  INSERT INTO slots (branch_id, starts_at, ends_at, is_extra) VALUES ($1, $2, $3, true)
+  ON CONFLICT ON CONSTRAINT slots_window DO UPDATE SET is_extra = true
+  RETURNING id`);
+
+@Injectable()
+export class AdminSlotsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly audit: AuditService,
+  ) {}
+
+  /** Slots on offer, and those that have orders or were added by hand. */
+  async list(query: AdminSlotsQuery): Promise<Page<AdminSlot>> {
+    const {manager} = this.database;
+    const {branchId, date, ids} = query;
+    const now = this.clock.now();
+    const branches = await manager.findBy(BranchEntity, {
+      active: true,
+      isFulfilmentCentre: false,
+      ...(branchId && {id: branchId}),
+    });
+    const offered = (await offeredSlots(this.database, branches, now)).map(slot => slot.id);
+
+    const builder = manager
+      .createQueryBuilder(SlotEntity, 'slot')
+      .innerJoin(BranchEntity, 'branch', 'branch.id = slot.branchId')
+      .where('(slot.id = ANY(:shown) OR slot.isExtra OR slot.ordered > 0)', {
+        shown: ids ?? offered,
+      });
+    if (branchId) builder.andWhere({branchId});
+    if (date) builder.andWhere('date(timezone(branch.timeZone, slot.startsAt)) = :date', {date});
+    else if (!ids) builder.andWhere('slot.endsAt > :now', {now: new Date(now)});
+    const page = await adminList(builder, query, LIST, slot => slot.id);
+    return {...page, items: await readSlots(this.database, page.items, now)};
+  }
+
+  async get(id: string, db: Queryable = this.database): Promise<AdminSlot> {
+    return found((await readSlots(db, [id], this.clock.now()))[0]);
+  }
+
+  /** Where the branch already has this very slot, that one takes the capacity. */
+  create(operator: Caller, body: SlotBody): Promise<AdminSlot> {
+    return this.database.transaction(async tx => {
+      const {id} = (await tx.query(ADD_EXTRA, [body.branchId, body.start, body.end]))[0]!;
+      await this.setCapacity(tx, id, body);
+      await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, after: body});
+      return this.get(id, tx);
+    });
+  }
+
+  update(operator: Caller, id: string, patch: SlotPatch): Promise<AdminSlot> {
+    return this.database.transaction(async tx => {
+      const before = await this.setCapacity(tx, id, patch);
+      const after = await this.get(id, tx);
+      await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, before, after});
+      return after;
+    });
+  }
+
+  /** Resolves to the slot as it was. */
+  private async setCapacity(
+    tx: Transaction,
+    id: string,
+    {capacity}: SlotPatch,
+  ): Promise<AdminSlot> {
+    const {slot} = await lockSlot(tx, id, this.clock.now());
+    if (capacity !== null && capacity < slot.booked) {
+      throw new ApiError({
+        status: 422,
+        code: 'capacity_below_booked',
+        field: 'capacity',
+        message: `The capacity cannot be below what is booked (${slot.booked})`,
+      });
+    }
+    await tx.manager.update(SlotEntity, id, {capacity});
+    return slot;
+  }
+}
