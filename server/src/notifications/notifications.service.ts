@@ -44,10 +44,7 @@ export class NotificationsService {
         step: history.length,
       });
     }
-    tx.afterCommit(() => {
-      this.gateway.tellOwner(userId, {id, status});
-      this.gateway.tellOperators();
-    });
+    tx.afterCommit(() => this.gateway.tell(order));
   }
 
   private async push(

@@ -72,8 +72,10 @@ export class OrdersGateway implements OnGatewayInit, OnGatewayConnection, OnModu
     this.timers.unsubscribe();
   }
 
-  tellOwner(userId: string, event: OrderStatusEvent): void {
-    this.server.to(userId).emit('order:status', event);
+  /** Also sent, with the status unchanged, when tracking is added or a refund completes. */
+  tell({id, status, userId}: OrderStatusEvent & {userId: string | null}): void {
+    if (userId) this.server.to(userId).emit('order:status', {id, status});
+    this.tellOperators();
   }
 
   /** Changes that come close together make one signal. */
