@@ -3,6 +3,7 @@ import {formatMoney, LANGUAGES} from '@patli/domain';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import type {CardProcessor} from '../../../server/src/payments/cardProcessor.ts';
+import {sendFramedPage} from '../framedPage.ts';
 import {cardFormPage} from './cardFormPage.ts';
 import {type LedgerEntry, openLedger} from './ledger.ts';
 import {CARD_FORM_PATH, createProcessor} from './processor.ts';
@@ -38,20 +39,12 @@ export const createPaymentStandIn = async (databaseUrl: string): Promise<Payment
 
     fastify.get(CARD_FORM_PATH, (request, reply) => {
       const {language, amountCents} = formQuerySchema.parse(request.query);
-      // The browser preview frames this page from another origin.
-      reply.raw.removeHeader('x-frame-options');
-      reply.raw.removeHeader('content-security-policy');
-      return reply
-        .type('text/html; charset=utf-8')
-        .send(cardFormPage(language, formatMoney(amountCents, language)));
+      return sendFramedPage(reply, cardFormPage(language, formatMoney(amountCents, language)));
     });
 
     for (const [file, type] of Object.entries(FORM_ASSETS)) {
       fastify.get(`/dev/${file}`, async (_request, reply) =>
-        reply
-          .type(type)
-          .header('cross-origin-resource-policy', 'cross-origin')
-          .send(await readFile(new URL(file, import.meta.url))),
+        reply.type(type).send(await readFile(new URL(file, import.meta.url))),
       );
     }
   };

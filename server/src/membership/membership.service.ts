@@ -6,7 +6,7 @@ import {type ProductJson, productJsonSql, toProduct} from '../catalogue/productS
 import {Clock} from '../clock.ts';
 import {Database, statement} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
-import {servingBranchSql} from '../places/zoneSql.ts';
+import {zoneSql} from '../places/zoneSql.ts';
 import {toIso} from '../toIso.ts';
 import {BALANCE_SQL} from './rewardLedger.ts';
 import {RewardProgressEntity} from './rewardProgress.entity.ts';
@@ -19,7 +19,7 @@ const MEMBER_SINCE = statement<{since: Date | null}>(
 
 // Earned units first, then what is under way, then the rest of the programme.
 const REWARDS = statement<Omit<Reward, 'product'> & {product: ProductJson}>(`
-  WITH candidates AS (
+  WITH zone AS ${zoneSql('$3')}, candidates AS (
     SELECT coalesce(current.id, progress.rule_id) AS id
     FROM reward_progress progress
     LEFT JOIN reward_rules current ON current.product_id = progress.product_id AND current.active
@@ -30,7 +30,7 @@ const REWARDS = statement<Omit<Reward, 'product'> & {product: ProductJson}>(`
   )
   SELECT p.id AS "productId", rule.buy_qty AS "buyQty", rule.free_qty AS "freeQty", rule.active,
     ${BALANCE_SQL},
-    ${productJsonSql({product: 'p', now: '$2', branchId: servingBranchSql('$3')})} AS product
+    ${productJsonSql({product: 'p', now: '$2', branchId: '(SELECT branch_id FROM zone)'})} AS product
   FROM candidates JOIN reward_rules rule USING (id)
   JOIN products p ON p.id = rule.product_id
   LEFT JOIN reward_progress progress ON progress.user_id = $1 AND progress.product_id = p.id

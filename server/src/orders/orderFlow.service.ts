@@ -94,12 +94,15 @@ export class OrderFlowService {
 
     if (status === 'out_for_delivery') await moveStock(tx, order, 'dispatch');
     if (status === 'delivered') await creditDelivery(tx, id);
+    if (status === 'cancelled' && order.charge?.state === 'captured') {
+      await this.refunds.start(tx, order.charge.id);
+      moved.charge = {...order.charge, state: 'refunding'};
+    }
     if (status === 'cancelled') await this.giveBack(tx, order);
     return moved;
   }
 
   private async giveBack(tx: Transaction, order: OrderRecord): Promise<void> {
-    if (order.charge?.state === 'captured') await this.refunds.start(tx, order.charge.id);
     if (order.rewardDiscountCents > 0) await returnFreeUnits(tx, order.id);
     if (order.slotId) await freePlace(tx, order.slotId);
     await moveStock(tx, order, order.status === 'out_for_delivery' ? 'takeBack' : 'release');

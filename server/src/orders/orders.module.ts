@@ -1,6 +1,7 @@
 import {Module} from '@nestjs/common';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {CartModule} from '../cart/cart.module.ts';
+import {ProductPages} from '../catalogue/productPages.service.ts';
 import {CouponsModule} from '../coupons/coupons.module.ts';
 import {JobsModule} from '../jobs/jobs.module.ts';
 import {MembershipModule} from '../membership/membership.module.ts';
@@ -13,6 +14,7 @@ import {ReportsModule} from '../reports/reports.module.ts';
 import {SlotsModule} from '../slots/slots.module.ts';
 import {AdminOrdersController} from './adminOrders.controller.ts';
 import {anonymiseOrders} from './anonymiseOrders.ts';
+import {BuyAgainController} from './buyAgain.controller.ts';
 import {FulfilmentService} from './fulfilment.service.ts';
 import {OrderFlowService} from './orderFlow.service.ts';
 import {OrderQueueService} from './orderQueue.service.ts';
@@ -30,7 +32,7 @@ import {PlacementService} from './placement.service.ts';
     ReportsModule,
     SlotsModule,
   ],
-  controllers: [AdminOrdersController, OrdersController, PaymentsController],
+  controllers: [AdminOrdersController, BuyAgainController, OrdersController, PaymentsController],
   providers: [
     ChargesService,
     FulfilmentService,
@@ -39,6 +41,7 @@ import {PlacementService} from './placement.service.ts';
     OrdersService,
     PaymentsService,
     PlacementService,
+    ProductPages,
     RefundsService,
   ],
 })

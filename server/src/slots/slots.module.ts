@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
 import {JobsModule} from '../jobs/jobs.module.ts';
+import {PlacesService} from '../places/places.service.ts';
 import {AdminSlotsController} from './adminSlots.controller.ts';
 import {AdminSlotsService} from './adminSlots.service.ts';
 import {SlotsController} from './slots.controller.ts';
@@ -8,6 +9,6 @@ import {SlotsService} from './slots.service.ts';
 @Module({
   imports: [JobsModule],
   controllers: [AdminSlotsController, SlotsController],
-  providers: [AdminSlotsService, SlotsService],
+  providers: [AdminSlotsService, PlacesService, SlotsService],
 })
 export class SlotsModule {}

@@ -1,21 +1,17 @@
 import {Injectable} from '@nestjs/common';
 import {SLOT_HOLD_MS} from '@patli/domain';
-import type {SlotHold, SlotsPage, Zone} from '@patli/domain/api';
+import type {SlotHold, SlotsPage} from '@patli/domain/api';
 import {LessThanOrEqual} from 'typeorm';
 import {lockCaller} from '../accounts/lockUser.ts';
 import {Clock} from '../clock.ts';
-import {Database, statement} from '../database/database.service.ts';
+import {Database} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
 import {JobsService} from '../jobs/jobs.service.ts';
-import {zoneJsonSql, zoneSql} from '../places/zoneSql.ts';
+import {PlacesService} from '../places/places.service.ts';
 import {toIso} from '../toIso.ts';
 import {SlotHoldEntity} from './slotHold.entity.ts';
 import {claimPlace, findHold} from './slotPlaces.ts';
 import {offeredSlots} from './slotRecords.ts';
-
-const ZONE = statement<{zone: Zone}>(
-  `SELECT ${zoneJsonSql('zone')} AS zone FROM ${zoneSql('$1')} zone`,
-);
 
 @Injectable()
 export class SlotsService {
@@ -23,6 +19,7 @@ export class SlotsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly places: PlacesService,
   ) {
     jobs.handle('expire-slot-hold', ({id}) =>
       database.manager.delete(SlotHoldEntity, {
@@ -33,7 +30,7 @@ export class SlotsService {
   }
 
   async list(caller: Caller | null, postcode: string): Promise<SlotsPage> {
-    const {branchId, schedule} = (await this.database.query(ZONE, [postcode]))[0]!.zone;
+    const {branchId, schedule} = await this.places.zoneOf(postcode);
     if (!branchId || !schedule) return {items: [], total: 0, page: 1, hold: null};
     const now = this.clock.now();
     const [slots, hold] = await Promise.all([
