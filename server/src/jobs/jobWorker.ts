@@ -13,6 +13,9 @@ const CATCH_UP = {batchSize: 10_000, ignoreStartAfter: true};
 export const secondsUntil = (dueAt: number | undefined, clock: Clock): number =>
   dueAt === undefined ? 0 : Math.max(0, Math.ceil((dueAt - clock.now()) / 1000));
 
+/** How far the server's clock is ahead of real time, by which pg-boss counts a job's delay. */
+export const leadOf = (clock: Clock): number => clock.now() - Date.now();
+
 /**
  * Works through one queue in batches. Unlike pg-boss's own worker it fails jobs one by one, and it
  * goes by the server's clock where that disagrees with the database's.
@@ -22,7 +25,7 @@ export class JobWorker<Data extends {id: string}> {
   private pause = new AbortController();
   private running?: Promise<void>;
   private isStopping = false;
-  private clockLead = 0;
+  private lowestLead = 0;
 
   constructor(
     private readonly boss: PgBoss,
@@ -39,6 +42,11 @@ export class JobWorker<Data extends {id: string}> {
 
   wake(): void {
     this.pause.abort();
+  }
+
+  /** A job's delay was worked out with the clock at this lead. */
+  noteLead(lead: number): void {
+    this.lowestLead = Math.min(this.lowestLead, lead);
   }
 
   async stop(): Promise<void> {
@@ -93,8 +101,9 @@ export class JobWorker<Data extends {id: string}> {
   }
 
   private hasClockJumped(): boolean {
-    const previousLead = this.clockLead;
-    this.clockLead = this.clock.now() - Date.now();
-    return this.clockLead - previousLead > POLL_MS;
+    const lead = leadOf(this.clock);
+    const hasJumped = lead - this.lowestLead > POLL_MS;
+    if (hasJumped || lead < this.lowestLead) this.lowestLead = lead;
+    return hasJumped;
   }
 }

@@ -7,7 +7,7 @@ import {
 import PgBoss from 'pg-boss';
 import {Clock} from '../clock.ts';
 import {Database, statement, type Transaction} from '../database/database.service.ts';
-import {JobWorker, secondsUntil, type Timed} from './jobWorker.ts';
+import {JobWorker, leadOf, secondsUntil, type Timed} from './jobWorker.ts';
 import {type JobData, type QueueName, RETRY_POLICIES} from './queues.ts';
 
 /** A job that a dead server had taken goes back to its queue after this long. */
@@ -50,11 +50,13 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
     data: Timed<JobData[Queue]>,
   ): Promise<void> {
     const startAfter = secondsUntil(data.dueAt, this.clock);
+    const lead = leadOf(this.clock);
     await this.boss.send(queue, data, {
       startAfter,
       db: {executeSql: async (text, values) => ({rows: await tx.query(statement(text), values)})},
     });
-    if (startAfter === 0) tx.afterCommit(() => this.workers.get(queue)?.wake());
+    const worker = this.workers.get(queue);
+    tx.afterCommit(() => (startAfter === 0 ? worker?.wake() : worker?.noteLead(lead)));
   }
 
   async onApplicationBootstrap(): Promise<void> {
