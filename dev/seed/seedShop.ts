@@ -6,6 +6,7 @@ import {Database} from '../../server/src/database/database.service.ts';
 import {withSeedProgress} from './seedProgress.ts';
 import {actAs, type Shop} from './shop.ts';
 import {ensureOperator, seedCustomers} from './steps/accounts.ts';
+import {renewCoupons} from './steps/coupons.ts';
 import {renewOffers} from './steps/offers.ts';
 import {seedPlaces} from './steps/places.ts';
 import {seedProducts} from './steps/products.ts';
@@ -43,5 +44,6 @@ export const seedShop = (app: NestFastifyApplication): Promise<void> =>
         await reach('finished');
       }
       await renewOffers(shop);
+      await renewCoupons(shop);
     });
   });

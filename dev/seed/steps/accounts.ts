@@ -5,6 +5,7 @@ import {UserEntity} from '../../../server/src/accounts/user.entity.ts';
 import {AddressEntity} from '../../../server/src/addresses/address.entity.ts';
 import accounts from '../../accounts.json' with {type: 'json'};
 import {actAs, sender, type Shop} from '../shop.ts';
+import {seedMemberHistory} from './memberHistory.ts';
 
 const HOME: AddressBody = {
   label: 'Casa',
@@ -40,6 +41,7 @@ export const seedCustomers = async (shop: Shop): Promise<void> => {
       const address =
         (await tables.findOneBy(AddressEntity, {userId: user.id})) ??
         (await send<Address>('POST', '/addresses', HOME));
+      if (member) await seedMemberHistory(shop, send, address);
     });
   }
 };
