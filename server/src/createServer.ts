@@ -9,6 +9,7 @@ import {setBrowserPolicies} from './http/browserPolicies.ts';
 import {createHttpAdapter} from './http/httpAdapter.ts';
 import {serveOpenApi} from './http/openApi.ts';
 import {asNestLogger, createLogger} from './logging.ts';
+import {SocketAdapter} from './notifications/socketAdapter.ts';
 
 export type ServerOptions = {config: Config; adapters: Adapters};
 
@@ -24,6 +25,7 @@ export const createServer = async ({
     createHttpAdapter(config, adapters.clock, logger),
     {logger: asNestLogger(logger), bodyParser: false, abortOnError: false},
   );
+  app.useWebSocketAdapter(new SocketAdapter(app, config));
   setBrowserPolicies(app, config);
   serveOpenApi(app);
   return app;

@@ -1,6 +1,6 @@
 import type {Language} from '@patli/domain';
 import type {Role} from '@patli/domain/api';
-import {Check, Column, Entity, PrimaryGeneratedColumn} from 'typeorm';
+import {Check, Column, Entity, Index, PrimaryGeneratedColumn} from 'typeorm';
 import {Violations} from '../database/violations.ts';
 
 @Entity('users')
@@ -26,6 +26,7 @@ export class UserEntity {
   name!: string | null;
 
   @Column('text', {nullable: true})
+  @Index()
   phone!: string | null;
 
   @Column('text', {default: 'customer'})

@@ -18,6 +18,7 @@ export class Accounts1799000000001 implements MigrationInterface {
         privacy_accepted_at timestamptz,
         created_at timestamptz NOT NULL
       );
+      CREATE INDEX ON users (phone);
 
       CREATE TABLE sessions (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
