@@ -1,0 +1,41 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {type ReactNode, useMemo} from 'react';
+import {navigationRef} from '../features/navigation/navigationRef';
+import {TABS} from '../features/navigation/routes';
+import {dropAbandonedSignIn} from '../features/session/signInFlow';
+import {useTheme} from '../shared/theme/ThemeProvider';
+import {OfflineFrame} from '../widgets/status/OfflineFrame';
+import {ToastHost} from '../widgets/toasts/ToastHost';
+import {BackgroundWork} from './BackgroundWork';
+import {NO_HEADER, SCREEN_NAMES, Stack, stackScreen} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const OVER_TABS = SCREEN_NAMES.filter(name => !TABS.some(tab => tab === name));
+const UNTITLED = {enabled: false};
+
+export const RootNavigator = (): ReactNode => {
+  const {colors, isDark} = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.canvas, card: colors.surface},
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={UNTITLED} onStateChange={dropAbandonedSignIn}>
+      <BottomSheetModalProvider>
+        <OfflineFrame>
+          <Stack.Navigator screenOptions={NO_HEADER}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {OVER_TABS.map(stackScreen)}
+          </Stack.Navigator>
+        </OfflineFrame>
+      </BottomSheetModalProvider>
+      <ToastHost />
+      <BackgroundWork />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,6 @@
+export type OrdersParams = {
+  Checkout: undefined;
+  CardPayment: {orderId: string};
+  Orders: undefined;
+  Order: {orderId: string};
+};

@@ -1,0 +1,6 @@
+export type PlacesParams = {
+  Club: undefined;
+  Branches: undefined;
+  Help: undefined;
+  Consultation: undefined;
+};

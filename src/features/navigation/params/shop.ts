@@ -1,0 +1,7 @@
+import type {Category} from '@patli/domain';
+
+export type ShopParams = {
+  Home: undefined;
+  Offers: {category?: Category; membersOnly?: boolean} | undefined;
+  Cart: undefined;
+};

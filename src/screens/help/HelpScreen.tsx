@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+import {Screen} from '../../shared/ui/Screen';
+import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+
+export const HelpScreen = (): ReactNode => (<Screen><ScreenHeader title="Help" /></Screen>);
