@@ -1,8 +1,17 @@
-import {AppRegistry, TextInput} from 'react-native';
+import {AppRegistry} from 'react-native';
 import {App} from '../../App';
+import {TextScaleContext} from '../../src/shared/theme/ThemeProvider';
+import {createBrowserDevice} from '../devices/browserDevice';
+import {previewSettings} from './previewSettings';
 
-// BottomSheetTextInput calls this on blur, and react-native-web has it only under its older name.
-Object.assign(TextInput.State, {currentlyFocusedInput: () => document.activeElement});
+const {apiUrl, textScale, hasNotch} = previewSettings;
+const device = createBrowserDevice(apiUrl);
 
-AppRegistry.registerComponent('Patli', () => App);
+document.body.classList.toggle('notch', hasNotch);
+
+AppRegistry.registerComponent('Patli', () => () => (
+  <TextScaleContext value={textScale}>
+    <App device={device} apiUrl={apiUrl} />
+  </TextScaleContext>
+));
 AppRegistry.runApplication('Patli', {rootTag: document.getElementById('root')});

@@ -33,3 +33,8 @@ body {
 #root {
   display: flex;
 }
+
+/* The safe area is measured on an element padded with env(safe-area-inset-*), which is 0 on a desktop. */
+.notch > [style*='safe-area-inset'] {
+  padding: 47px 0 24px !important;
+}

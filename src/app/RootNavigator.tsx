@@ -25,7 +25,11 @@ export const RootNavigator = (): ReactNode => {
     [colors, isDark],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={UNTITLED} onStateChange={dropAbandonedSignIn}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={UNTITLED}
+      onStateChange={dropAbandonedSignIn}>
       <BottomSheetModalProvider>
         <OfflineFrame>
           <Stack.Navigator screenOptions={NO_HEADER}>

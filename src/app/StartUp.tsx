@@ -42,7 +42,9 @@ export const StartUp = ({apiUrl, children}: {apiUrl: string; children: ReactNode
   useEffect(() => outcome && keepSavingStore(warnOfFullStorage), [outcome]);
 
   useEffect(() => {
-    const watch = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+    const watch = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => watch.remove();
   }, []);
 

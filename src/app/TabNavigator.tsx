@@ -7,7 +7,14 @@ import {NO_HEADER, Stack, stackScreen} from './routes';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 /** These open inside whichever tab asked, and keep the tab bar. Other screens cover it. */
-const INSIDE_TABS: ScreenName[] = ['Offers', 'Category', 'Dermocosmetics', 'Orders', 'Addresses', 'Help'];
+const INSIDE_TABS: ScreenName[] = [
+  'Offers',
+  'Category',
+  'Dermocosmetics',
+  'Orders',
+  'Addresses',
+  'Help',
+];
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
@@ -16,7 +23,9 @@ export const TabNavigator = (): ReactNode => (
     {TABS.map(tab => (
       <Tabs.Screen key={tab} name={`${tab}Tab`}>
         {() => (
-          <Stack.Navigator screenOptions={NO_HEADER}>{[tab, ...INSIDE_TABS].map(stackScreen)}</Stack.Navigator>
+          <Stack.Navigator screenOptions={NO_HEADER}>
+            {[tab, ...INSIDE_TABS].map(stackScreen)}
+          </Stack.Navigator>
         )}
       </Tabs.Screen>
     ))}

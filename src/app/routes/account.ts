@@ -11,13 +11,13 @@ import {ResetPasswordScreen} from '../../screens/auth/ResetPasswordScreen';
 import {SignInScreen} from '../../screens/auth/SignInScreen';
 
 export const accountScreens: Screens<AccountParams> = {
-Account: AccountScreen,
-SignIn: SignInScreen,
-Profile: ProfileScreen,
-ResetPassword: ResetPasswordScreen,
-ChangePassword: ChangePasswordScreen,
-Addresses: AddressesScreen,
-AddressForm: AddressFormScreen,
-Legal: LegalScreen,
-DeleteAccount: DeleteAccountScreen,
+  Account: AccountScreen,
+  SignIn: SignInScreen,
+  Profile: ProfileScreen,
+  ResetPassword: ResetPasswordScreen,
+  ChangePassword: ChangePasswordScreen,
+  Addresses: AddressesScreen,
+  AddressForm: AddressFormScreen,
+  Legal: LegalScreen,
+  DeleteAccount: DeleteAccountScreen,
 };

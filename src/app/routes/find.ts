@@ -8,10 +8,10 @@ import {ScannerScreen} from '../../screens/search/ScannerScreen';
 import {SearchScreen} from '../../screens/search/SearchScreen';
 
 export const findScreens: Screens<FindParams> = {
-Search: SearchScreen,
-Scanner: ScannerScreen,
-Product: ProductScreen,
-Category: CategoryScreen,
-Dermocosmetics: DermocosmeticsScreen,
-Favourites: FavouritesScreen,
+  Search: SearchScreen,
+  Scanner: ScannerScreen,
+  Product: ProductScreen,
+  Category: CategoryScreen,
+  Dermocosmetics: DermocosmeticsScreen,
+  Favourites: FavouritesScreen,
 };

@@ -6,8 +6,8 @@ import {OrderScreen} from '../../screens/orders/OrderScreen';
 import {OrdersScreen} from '../../screens/orders/OrdersScreen';
 
 export const ordersScreens: Screens<OrdersParams> = {
-Checkout: CheckoutScreen,
-CardPayment: CardPaymentScreen,
-Orders: OrdersScreen,
-Order: OrderScreen,
+  Checkout: CheckoutScreen,
+  CardPayment: CardPaymentScreen,
+  Orders: OrdersScreen,
+  Order: OrderScreen,
 };

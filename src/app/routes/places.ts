@@ -6,8 +6,8 @@ import {ConsultationScreen} from '../../screens/help/ConsultationScreen';
 import {HelpScreen} from '../../screens/help/HelpScreen';
 
 export const placesScreens: Screens<PlacesParams> = {
-Club: ClubScreen,
-Branches: BranchesScreen,
-Help: HelpScreen,
-Consultation: ConsultationScreen,
+  Club: ClubScreen,
+  Branches: BranchesScreen,
+  Help: HelpScreen,
+  Consultation: ConsultationScreen,
 };

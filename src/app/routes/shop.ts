@@ -5,7 +5,7 @@ import {HomeScreen} from '../../screens/home/HomeScreen';
 import {OffersScreen} from '../../screens/home/OffersScreen';
 
 export const shopScreens: Screens<ShopParams> = {
-Home: HomeScreen,
-Offers: OffersScreen,
-Cart: CartScreen,
+  Home: HomeScreen,
+  Offers: OffersScreen,
+  Cart: CartScreen,
 };

@@ -1,4 +1,11 @@
-import {type CalendarDate, dateInZone, formatMoney, type Language, shiftDate, SHOP_TIME_ZONE} from '@patli/domain';
+import {
+  type CalendarDate,
+  dateInZone,
+  formatMoney,
+  type Language,
+  shiftDate,
+  SHOP_TIME_ZONE,
+} from '@patli/domain';
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';

@@ -2,4 +2,8 @@ import {createSlice} from '@reduxjs/toolkit';
 
 const initialState: {queries: string[]} = {queries: []};
 
-export const recentSearchesSlice = createSlice({name: 'recentSearches', initialState, reducers: {}});
+export const recentSearchesSlice = createSlice({
+  name: 'recentSearches',
+  initialState,
+  reducers: {},
+});

@@ -1,4 +1,10 @@
-import {combineSlices, configureStore, createAction, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {sessionSlice, signedOut} from '../session/sessionSlice';
 import {cartSlice} from './cartSlice';

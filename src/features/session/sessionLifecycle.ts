@@ -29,7 +29,12 @@ const forgetAccount = async ({secureStorage, notifier}: Device): Promise<void> =
   setSessionToken(null);
   store.dispatch(signedOut());
   if (token) revoke(token);
-  await Promise.allSettled([forgetQueries(), flushStore(), secureStorage.clearToken(), notifier.clearAll()]);
+  await Promise.allSettled([
+    forgetQueries(),
+    flushStore(),
+    secureStorage.clearToken(),
+    notifier.clearAll(),
+  ]);
 };
 
 export const restoreSession = async ({secureStorage}: Device): Promise<void> => {

@@ -9,7 +9,8 @@ let waiting: (() => void) | undefined;
 
 const hasProfile = (user: User | null): boolean => Boolean(user?.name && user.phone);
 
-const isSignInRoute = ({name}: {name: string}): boolean => SIGN_IN_ROUTES.some(route => route === name);
+const isSignInRoute = ({name}: {name: string}): boolean =>
+  SIGN_IN_ROUTES.some(route => route === name);
 
 /** Runs `action` now, or after sign-in and the profile form. Backing out of those drops it. */
 export const requireSignIn = (action?: () => void, reason?: SignInReason): void => {

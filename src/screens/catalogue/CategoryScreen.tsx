@@ -2,4 +2,8 @@ import type {ReactNode} from 'react';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 
-export const CategoryScreen = (): ReactNode => (<Screen><ScreenHeader title="Category" /></Screen>);
+export const CategoryScreen = (): ReactNode => (
+  <Screen>
+    <ScreenHeader title="Category" />
+  </Screen>
+);

@@ -2,4 +2,8 @@ import type {ReactNode} from 'react';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 
-export const FavouritesScreen = (): ReactNode => (<Screen><ScreenHeader root title="Favourites" /></Screen>);
+export const FavouritesScreen = (): ReactNode => (
+  <Screen>
+    <ScreenHeader root title="Favourites" />
+  </Screen>
+);

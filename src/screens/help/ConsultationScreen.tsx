@@ -2,4 +2,8 @@ import type {ReactNode} from 'react';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 
-export const ConsultationScreen = (): ReactNode => (<Screen><ScreenHeader title="Consultation" /></Screen>);
+export const ConsultationScreen = (): ReactNode => (
+  <Screen>
+    <ScreenHeader title="Consultation" />
+  </Screen>
+);

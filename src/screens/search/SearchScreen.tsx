@@ -2,4 +2,8 @@ import type {ReactNode} from 'react';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 
-export const SearchScreen = (): ReactNode => (<Screen><ScreenHeader root title="Search" /></Screen>);
+export const SearchScreen = (): ReactNode => (
+  <Screen>
+    <ScreenHeader root title="Search" />
+  </Screen>
+);

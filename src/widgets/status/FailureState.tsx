@@ -15,14 +15,28 @@ type Placement = {inline?: boolean};
 export const OfflineState = ({text, inline}: Placement & {text?: string}): ReactNode => {
   const {t} = useTranslation();
   return (
-    <EmptyState inline={inline} icon={WifiOff} hue="indigo" title={t('offline')} text={text ?? t('offlineText')} action={{label: t('retry'), onPress: checkServer}} />
+    <EmptyState
+      inline={inline}
+      icon={WifiOff}
+      hue="indigo"
+      title={t('offline')}
+      text={text ?? t('offlineText')}
+      action={{label: t('retry'), onPress: checkServer}}
+    />
   );
 };
 
 export const SignedOutState = ({inline}: Placement): ReactNode => {
   const {t} = useTranslation();
   return (
-    <EmptyState inline={inline} icon={LockKeyhole} hue="violet" title={t('signedOut.title')} text={t('signedOut.text')} action={{label: t('signIn'), onPress: requireSignIn}} />
+    <EmptyState
+      inline={inline}
+      icon={LockKeyhole}
+      hue="violet"
+      title={t('signedOut.title')}
+      text={t('signedOut.text')}
+      action={{label: t('signIn'), onPress: requireSignIn}}
+    />
   );
 };
 
@@ -32,6 +46,13 @@ export const FailureState = ({error, onRetry, inline}: FailureStateProps): React
   const {t} = useTranslation();
   if (hasErrorCode(error, 'no_session')) return <SignedOutState inline={inline} />;
   return (
-    <EmptyState inline={inline} icon={CloudAlert} hue="orange" title={t('loadFailed')} text={describeError(error)} action={{label: t('retry'), onPress: onRetry}} />
+    <EmptyState
+      inline={inline}
+      icon={CloudAlert}
+      hue="orange"
+      title={t('loadFailed')}
+      text={describeError(error)}
+      action={{label: t('retry'), onPress: onRetry}}
+    />
   );
 };

@@ -19,7 +19,10 @@ export const OfflineFrame = ({children}: {children: ReactNode}): ReactNode => {
   return (
     <View style={styles.frame}>
       {!isOnline && (
-        <View testID="offline-banner" aria-live="polite" style={[styles.banner, {paddingTop: insets.top + space.xs}]}>
+        <View
+          testID="offline-banner"
+          aria-live="polite"
+          style={[styles.banner, {paddingTop: insets.top + space.xs}]}>
           <Icon glyph={WifiOff} color="onFill" size={16} />
           <AppText variant="meta" weight="semibold" color="onFill" maxFontSizeMultiplier={1.5}>
             {t('offline')}

@@ -4,7 +4,10 @@ import {useIsOnline} from '../../features/api/http/connection';
 import {FailureState, OfflineState} from './FailureState';
 
 type QueryStateProps<Data> = {
-  query: Pick<UseQueryResult, 'error' | 'isFetching'> & {data: Data | undefined; refetch: () => unknown};
+  query: Pick<UseQueryResult, 'error' | 'isFetching'> & {
+    data: Data | undefined;
+    refetch: () => unknown;
+  };
   skeleton: ReactNode;
   /** Set it inside something that already scrolls. */
   inline?: boolean;
@@ -12,7 +15,12 @@ type QueryStateProps<Data> = {
 };
 
 /** A query's data, however old, or else why there is none yet. */
-export const QueryState = <Data,>({query, skeleton, inline, children}: QueryStateProps<Data>): ReactNode => {
+export const QueryState = <Data,>({
+  query,
+  skeleton,
+  inline,
+  children,
+}: QueryStateProps<Data>): ReactNode => {
   const isOnline = useIsOnline();
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) return <OfflineState inline={inline} />;

@@ -1,4 +1,7 @@
-import {BottomTabBarHeightCallbackContext, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {type ReactNode, use} from 'react';
 import {View} from 'react-native';
 import {TABS} from '../../features/navigation/routes';
@@ -29,5 +32,10 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactNod
 };
 
 const useStyles = createStyles(({colors}) => ({
-  bar: {flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.field, backgroundColor: colors.surface},
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.field,
+    backgroundColor: colors.surface,
+  },
 }));

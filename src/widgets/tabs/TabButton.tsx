@@ -33,10 +33,20 @@ export const TabButton = ({tab, isSelected, onPress}: TabButtonProps): ReactNode
       onPress={onPress}
       style={styles.tab}>
       <View>
-        <Icon glyph={GLYPHS[tab]} size={24} color={isSelected ? 'link' : 'quiet'} fill={isSelected && tab !== 'Home' && tab !== 'Cart' ? 'linkTint' : undefined} />
+        <Icon
+          glyph={GLYPHS[tab]}
+          size={24}
+          color={isSelected ? 'link' : 'quiet'}
+          fill={isSelected && tab !== 'Home' && tab !== 'Cart' ? 'linkTint' : undefined}
+        />
         {count > 0 && (
           <View style={styles.count}>
-            <AppText variant="caption" weight="bold" color="onFill" maxFontSizeMultiplier={1} numberOfLines={1}>
+            <AppText
+              variant="caption"
+              weight="bold"
+              color="onFill"
+              maxFontSizeMultiplier={1}
+              numberOfLines={1}>
               {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
             </AppText>
           </View>

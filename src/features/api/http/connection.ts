@@ -41,7 +41,10 @@ export const checkServer = async (): Promise<void> => {
   }
 };
 
-export const watchServer = (device: Pick<DeviceServices, 'watchConnection'>, apiUrl: string): Unsubscribe => {
+export const watchServer = (
+  device: Pick<DeviceServices, 'watchConnection'>,
+  apiUrl: string,
+): Unsubscribe => {
   healthUrl = `${apiUrl}/health`;
   const stopWatching = device.watchConnection(isConnected => {
     hasNetwork = isConnected;

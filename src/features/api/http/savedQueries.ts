@@ -63,8 +63,12 @@ const persister = createAsyncStoragePersister({
 const busterFor = (accountId: string | null): string => `${VERSION}:${accountId ?? 'guest'}`;
 
 export const restoreQueries = (accountId: string | null): Promise<void> =>
-  persistQueryClientRestore({queryClient, persister, maxAge: MAX_AGE_MS, buster: busterFor(accountId)})
-    .catch(() => queryClient.clear());
+  persistQueryClientRestore({
+    queryClient,
+    persister,
+    maxAge: MAX_AGE_MS,
+    buster: busterFor(accountId),
+  }).catch(() => queryClient.clear());
 
 export const keepSavingQueries = (accountId: string | null): Unsubscribe =>
   persistQueryClientSubscribe({

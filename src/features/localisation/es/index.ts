@@ -3,6 +3,7 @@ import addresses from './addresses.json';
 import auth from './auth.json';
 import branches from './branches.json';
 import cart from './cart.json';
+import catalogue from './catalogue.json';
 import checkout from './checkout.json';
 import club from './club.json';
 import common from './common.json';
@@ -16,4 +17,23 @@ import orders from './orders.json';
 import product from './product.json';
 import search from './search.json';
 
-export const es = {account, addresses, auth, branches, cart, checkout, club, common, errors, favourites, help, home, legal, offers, orders, product, search};
+export const es = {
+  account,
+  addresses,
+  auth,
+  branches,
+  cart,
+  catalogue,
+  checkout,
+  club,
+  common,
+  errors,
+  favourites,
+  help,
+  home,
+  legal,
+  offers,
+  orders,
+  product,
+  search,
+};
