@@ -1,7 +1,7 @@
-import {type Queryable, statement} from '../database/database.service.ts';
+import {type RunStatement, statement} from '../database/statement.ts';
 
 /** A transaction, as far as code that runs only statements needs one. */
-export type Session = Pick<Queryable, 'query'>;
+export type Session = {query: RunStatement};
 
 const LOCK = statement(`SELECT pg_advisory_xact_lock(hashtext('patli catalogue'))`);
 

@@ -36,20 +36,16 @@ export class ProductPages {
     const now = bind(new Date(viewer.now).toISOString(), 'timestamptz');
     const isMember = bind(viewer.isMember, 'boolean');
     const reach = (page > LAST_PAGE ? 1 : page) * PAGE_SIZE;
-    const {
-      shared,
-      ordered,
-      counted,
-      cap,
-      nextChangeAt = 'NULL',
-    } = list({bind, now, isMember, reach});
+    const listing = list({bind, now, isMember, reach});
+    const {shared = [], ordered, counted, cap, nextChangeAt = 'NULL'} = listing;
 
+    const cut = `page AS MATERIALIZED (
+      SELECT id FROM (${ordered}) ordered OFFSET ${reach - PAGE_SIZE} LIMIT ${PAGE_SIZE})`;
     const product = productJsonSql({product: 'p', now, branchId: 'zone.branch_id'});
     const select = statement<PageRow>(`
-      ${shared ? `WITH ${shared.join(', ')}` : ''}
+      WITH ${[...shared, cut].join(', ')}
       SELECT to_json(ARRAY(
-          SELECT (SELECT ${product} FROM products p WHERE p.id = page.id)
-          FROM (SELECT id FROM (${ordered}) ordered OFFSET ${reach - PAGE_SIZE} LIMIT ${PAGE_SIZE}) page
+          SELECT (SELECT ${product} FROM products p WHERE p.id = page.id) FROM page
         )) AS items,
         (SELECT count(*) FROM (SELECT FROM (${counted}) counted LIMIT ${cap + 1}) capped) AS total,
         ${nextChangeAt} AS "nextChangeAt", ${isMember} AS "isMember"

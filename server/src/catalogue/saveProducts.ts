@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {barcodeKey, foldText} from '@patli/domain';
 import type {ProductInput, ProductRecord} from '@patli/domain/api';
-import {statement} from '../database/database.service.ts';
+import {statement} from '../database/statement.ts';
 import {formulaOf, productLexemes} from '../search/lexemes.ts';
 import {updateVocabulary} from '../search/updateVocabulary.ts';
 import type {Session} from './lockCatalogue.ts';

@@ -6,6 +6,18 @@ const COUNT_STEP = 1000;
 
 type Shelf = Pick<SearchQuery, 'category' | 'sort'>;
 
+export const discountedByPriceSql = (
+  context: ListingContext,
+  {category, sort}: Shelf,
+  {scope, offerScope} = {scope: 'true', offerScope: 'true'},
+): string =>
+  discountedSql(context, {
+    scope: `p.active AND ${scope}`,
+    offerScope: `${inCategorySql(context, 'o', category)} AND ${offerScope}`,
+    key: 'o.offer_price_cents',
+    direction: directionOf(sort),
+  });
+
 /** The first `limit` products by what the shopper pays: two indexes, merged as they are read. */
 export const byPriceSql = (
   context: ListingContext,
@@ -13,13 +25,7 @@ export const byPriceSql = (
   limit: number,
 ): string => {
   const direction = directionOf(sort);
-  const discounted = discountedSql(context, {
-    scope: 'p.active',
-    offerScope: inCategorySql(context, 'o', category),
-    key: 'o.offer_price_cents',
-    direction,
-  });
-  return `(${discounted} LIMIT ${limit})
+  return `(${discountedByPriceSql(context, {category, sort})} LIMIT ${limit})
     UNION ALL (
       SELECT p.id, p.price_cents FROM products p
       WHERE p.active AND ${inCategorySql(context, 'p', category)}

@@ -28,7 +28,7 @@ export const resizeImage = async (upload: Buffer): Promise<Renditions> => {
       image
         .clone()
         .resize(pixels, pixels, {fit: 'inside', withoutEnlargement: true})
-        .webp({quality: 86, effort: 2})
+        .webp({quality: 86, alphaQuality: 90, effort: 2})
         .toBuffer();
     const [picture, thumbnail] = await Promise.all([
       render(PICTURE_PIXELS),

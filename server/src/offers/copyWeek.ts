@@ -1,7 +1,7 @@
 import {DAY_MS, shiftDate, weekOf} from '@patli/domain';
 import {type CopyWeek, type CopyWeekResult, offerFault} from '@patli/domain/api';
 import {lockCatalogue, type Session} from '../catalogue/lockCatalogue.ts';
-import {statement} from '../database/database.service.ts';
+import {statement} from '../database/statement.ts';
 import {type OfferRecord, saveOffers} from './saveOffers.ts';
 
 const COPIES = statement<OfferRecord & {listPriceCents: number; isWanted: boolean}>(`

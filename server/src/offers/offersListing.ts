@@ -11,27 +11,29 @@ import {discountedSql, unitPriceSql} from './offerSql.ts';
 const COUNT_STEP = 100;
 const SHARE_PAID = 'o.offer_price_cents::float8 / o.list_price_cents';
 
-export const offersListing = (
+/** The first `count` products on offer. `scope` is a further condition on the product, `p`. */
+export const onOfferSql = (
   context: ListingContext,
   {category, sort, membersOnly, advertisable}: Omit<OffersQuery, 'page'>,
-): Listing => {
-  const {now, isMember, reach} = context;
-  const cap = capPast(reach, COUNT_STEP);
-  const limit = `LIMIT ${cap + 1}`;
+  count: number,
+  scope = 'true',
+): string => {
+  const {now, isMember} = context;
+  const limit = `LIMIT ${count}`;
   const direction = directionOf(sort);
   const bySaving = sort === 'saving';
   const walk = {
-    scope: advertisable ? 'p.active AND NOT p.requires_prescription' : 'p.active',
+    scope: `p.active AND ${scope} ${advertisable ? 'AND NOT p.requires_prescription' : ''}`,
     offerScope: inCategorySql(context, 'o', category),
     key: bySaving ? SHARE_PAID : 'o.offer_price_cents',
     direction,
   };
   const publicPrice = unitPriceSql({now, isMember: 'false'});
-  const memberOffers = (scope: string, key: string): string =>
+  const memberOffers = (condition: string, key: string): string =>
     discountedSql(
       {now, isMember: 'true'},
       {
-        scope: `${walk.scope} AND ${scope}`,
+        scope: `${walk.scope} AND ${condition}`,
         offerScope: `${walk.offerScope} AND o.members_only`,
         key,
         direction,
@@ -50,8 +52,17 @@ export const offersListing = (
         ORDER BY key ${direction}, id ${direction})
       ${bySaving ? '' : `ORDER BY key ${direction}, id ${direction}`}`;
 
+  return `${listed} ${limit}`;
+};
+
+export const offersListing = (
+  context: ListingContext,
+  query: Omit<OffersQuery, 'page'>,
+): Listing => {
+  const {now, reach} = context;
+  const cap = capPast(reach, COUNT_STEP);
   return {
-    shared: [`listed AS (${listed} ${limit})`],
+    shared: [`listed AS (${onOfferSql(context, query, cap + 1)})`],
     ordered: 'SELECT id FROM listed',
     counted: 'SELECT FROM listed',
     cap,

@@ -1,7 +1,7 @@
 import {offerWindow, type OfferWindow} from '@patli/domain';
 import type {OfferFields} from '@patli/domain/api';
 import type {Session} from '../catalogue/lockCatalogue.ts';
-import {statement} from '../database/database.service.ts';
+import {statement} from '../database/statement.ts';
 
 export type OfferRecord = OfferFields & {id: string};
 

@@ -13,7 +13,18 @@ export const MARK = {
   barcode: '#',
   brand: '@',
   tag: '%',
+  category: '/',
+  priceBand: '$',
 } as const;
+
+/** One product in sixteen has it. For a common word, those alone fill the first pages. */
+export const SAMPLE_LEXEME = '~';
+
+export const LAST_PRICE_BAND = 55;
+
+/** Bands are 13% wide, from MXN 10 to about MXN 10,000. */
+const priceBand = (priceCents: number): number =>
+  Math.max(0, Math.min(Math.floor(8 * Math.log(priceCents / 1000)), LAST_PRICE_BAND));
 
 export const phraseLexeme = (kind: 'wholeName' | 'brand' | 'tag', text: string): string =>
   MARK[kind] + splitWords(text).join('_');
@@ -47,6 +58,9 @@ export const productLexemes = (product: ProductRecord): string[] => [
   ...product.tags.map(tag => phraseLexeme('tag', tag)),
   phraseLexeme('wholeName', product.name),
   phraseLexeme('brand', product.brand),
+  MARK.category + product.category,
+  MARK.priceBand + priceBand(product.priceCents),
+  ...(product.id.endsWith('0') ? [SAMPLE_LEXEME] : []),
 ];
 
 /** Equal for products with the same active ingredient, strength and form; null if one is unknown. */

@@ -19,7 +19,8 @@ import {Database, statement} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
 import {offersListing} from '../offers/offersListing.ts';
 import {MARK, phraseLexeme} from './lexemes.ts';
-import {matchListing} from './matchListing.ts';
+import {priceListing} from './priceListing.ts';
+import {relevanceListing} from './relevanceListing.ts';
 import {matchLexemes, matchTerms, MAX_COMPLETIONS, type TextMatch} from './textMatch.ts';
 
 const MAX_FACETS = 100;
@@ -60,18 +61,19 @@ export class SearchService {
   ) {}
 
   async search(caller: Caller | null, query: SearchQuery): Promise<SearchPage> {
-    const {q, brand, tag} = query;
+    const {q, brand, tag, category} = query;
     const required = [
+      ...(category ? [MARK.category + category] : []),
       ...(brand ? [phraseLexeme('brand', brand)] : []),
       ...(tag ? [phraseLexeme('tag', tag)] : []),
     ];
+    const listing = query.sort === 'relevance' ? relevanceListing : priceListing;
     const read = async (match: TextMatch): Promise<SearchPage> =>
-      (await this.pages.read(caller, query, context => matchListing(context, query, match)))[0];
+      (await this.pages.read(caller, query, context => listing(context, query, match)))[0];
 
-    if (!q)
-      return required.length > 0 ? read(matchLexemes(required, 0)) : this.browse(caller, query);
+    if (!q) return brand || tag ? read(matchLexemes(required)) : this.browse(caller, query);
     const barcode = barcodeKey(q);
-    if (barcode) return read(matchLexemes([MARK.barcode + barcode, ...required], 1));
+    if (barcode) return read(matchLexemes([MARK.barcode + barcode, ...required]));
 
     const terms = await this.resolve(q);
     if (!terms) return {items: [], total: 0, totalIsCapped: false, page: query.page};

@@ -4,14 +4,18 @@ import {MARK, phraseLexeme} from './lexemes.ts';
 /** A word that starts more catalogue words than this is searched as a prefix, not as their list. */
 export const MAX_COMPLETIONS = 24;
 
+const BROAD = 3500;
+
 /** Two tsqueries: `seek` goes to the index, and `keep` is tested on the rows that it returns. */
 export type Probe = {seek: string; keep: string};
 
 export type TextMatch = Probe & {
   /** The matches again, split into groups from the most relevant to the least. */
   tiers: Probe[];
-  /** Roughly the most products that can match. */
-  estimate: number;
+  /** Every word is one that thousands of products may have. */
+  isBroad: boolean;
+  /** The index reads every entry under a prefix, however narrow the rest of the query is. */
+  seeksPrefix: boolean;
 };
 
 // Lexemes hold only a mark, letters, digits, dots and underscores.
@@ -30,27 +34,32 @@ const asWordStart: Reading = (term, mark) =>
     ...(isOpenEnded(term) ? [`${quoted(mark + term.word)}:*`] : listed(mark, term.longer)),
   ]);
 
-const usesOf = (term: SearchTerm): number =>
-  isOpenEnded(term)
-    ? Infinity
-    : [...term.whole, ...term.longer].reduce((sum, {uses}) => sum + uses, 0);
+const usesOf = ({whole, longer}: SearchTerm): number =>
+  [...whole, ...longer].reduce((sum, {uses}) => sum + uses, 0);
+
+/** Beside a word this many times rarer, a word is cheaper to test on rows than to look up. */
+const TOO_COMMON = 40;
 
 /** Products that have all these lexemes. */
-export const matchLexemes = (lexemes: string[], estimate: number): TextMatch => {
+export const matchLexemes = (lexemes: string[]): TextMatch => {
   const query = lexemes.map(quoted).join('&');
   const probe = {seek: query, keep: query};
-  return {...probe, tiers: [probe], estimate};
+  return {...probe, tiers: [probe], isBroad: false, seeksPrefix: false};
 };
 
 /** Products that have all the `terms` of `query`, and all the `required` lexemes. */
 export const matchTerms = (query: string, terms: SearchTerm[], required: string[]): TextMatch => {
-  // The index reads every entry under a prefix, so it is spared those that other words make needless.
-  const isSought = (term: SearchTerm, at: number): boolean => at === 0 || !isOpenEnded(term);
+  const closed = terms.filter(term => !isOpenEnded(term));
+  const rarest = Math.min(...closed.map(usesOf));
+  const seeksPrefix = rarest > BROAD && closed.length < terms.length;
+  const isSought = (term: SearchTerm, mark: string): boolean =>
+    isOpenEnded(term) ? seeksPrefix : mark !== MARK.anywhere || usesOf(term) <= rarest * TOO_COMMON;
+
   const probe = (read: Reading, firstMark: string): Probe => {
-    const parts = terms.map((term, at) => read(term, at === 0 ? firstMark : MARK.anywhere));
-    const sought = parts.filter((_, at) => read === asWholeWord || isSought(terms[at]!, at));
-    const allOf = (queries: string[]): string => [...queries, ...required.map(quoted)].join('&');
-    return {seek: allOf(sought), keep: allOf(parts)};
+    const marked = terms.map((term, at) => [term, at === 0 ? firstMark : MARK.anywhere] as const);
+    const allOf = (parts: typeof marked): string =>
+      [...parts.map(part => read(...part)), ...required.map(quoted)].join('&');
+    return {seek: allOf(marked.filter(part => isSought(...part))), keep: allOf(marked)};
   };
 
   const readings = [
@@ -68,5 +77,5 @@ export const matchTerms = (query: string, terms: SearchTerm[], required: string[
     seek,
     keep: [keep, ...ranked.slice(0, at).map(earlier => `!(${earlier.keep})`)].join('&'),
   }));
-  return {...everything, tiers, estimate: Math.min(...terms.map(usesOf))};
+  return {...everything, tiers, isBroad: rarest > BROAD, seeksPrefix};
 };

@@ -2,7 +2,7 @@ import {isNumberWord, slipKeys, soundKey} from '@patli/domain';
 import type {ProductRecord} from '@patli/domain/api';
 import type {Session} from '../catalogue/lockCatalogue.ts';
 import type {Change} from '../catalogue/saveProducts.ts';
-import {statement} from '../database/database.service.ts';
+import {statement} from '../database/statement.ts';
 import {phraseLexeme, productWords} from './lexemes.ts';
 
 const COUNT_WORDS = statement(`

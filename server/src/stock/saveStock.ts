@@ -1,6 +1,6 @@
 import type {StockCount} from '@patli/domain/api';
 import type {Session} from '../catalogue/lockCatalogue.ts';
-import {statement} from '../database/database.service.ts';
+import {statement} from '../database/statement.ts';
 
 // Orders lock stock rows in this order too, so the two cannot deadlock.
 const UPSERT = statement(`
