@@ -23,7 +23,10 @@ export const priceField = z.int().min(1).max(MAX_PRICE_CENTS);
 const isPlausibleYear = (text: string): boolean => text >= '1970' && text < '3000';
 const YEAR_RANGE = 'The year must be between 1970 and 2999';
 export const dateField = z.iso.date().refine(isPlausibleYear, YEAR_RANGE);
-export const instantField = z.iso.datetime({offset: true}).refine(isPlausibleYear, YEAR_RANGE);
+export const instantField = z.iso
+  .datetime({offset: true})
+  .refine(isPlausibleYear, YEAR_RANGE)
+  .refine(text => !/[+-](1[5-9]|2\d):\d\d$/.test(text), 'No time zone has that offset');
 
 export const postcodeField = z.string().trim().refine(isPostcode, 'A postcode has 5 digits');
 

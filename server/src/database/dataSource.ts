@@ -38,6 +38,7 @@ export const openDataSource = async (url: string, poolSize = 2): Promise<DataSou
       // Compiling a list's plan takes longer than running it.
       options: '-c jit=off',
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       // A connection holds its prepared statements, so an idle one is worth keeping for a while.
       idleTimeoutMillis: 300_000,
     },
