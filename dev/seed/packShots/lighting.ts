@@ -1,5 +1,5 @@
 import {NIGHT, WHITE} from './inks.ts';
-import {clipped, element, line, path, repeat, slab} from './svg.ts';
+import {clipped, element, line, path} from './svg.ts';
 
 type Stop = [offset: number, colour: string, opacity: number];
 
@@ -66,18 +66,3 @@ export const groundShadow = (width: number, cy = 0, ry = 13): string =>
   element('ellipse', {cx: 4, cy, rx: width * 0.55 + 20, ry, fill: 'url(#shadow)'});
 
 export const glint = (d: string, width = 5): string => line(d, WHITE, width, 0.45);
-
-export const ribbedCap = (width: number, top: number, bottom: number, fill: string): string => {
-  const ribs = Math.round(width / 7);
-  return solid(
-    'round',
-    slab(width, top, bottom, 7, 3),
-    fill,
-    // Ribs crowd towards the edges, as they do on a cylinder.
-    repeat(ribs, rib => {
-      const x = (Math.cos(((rib + 1) / (ribs + 1)) * Math.PI) * width) / 2;
-      return line(`M${x} ${top + 7}V${bottom - 9}`, NIGHT, 1.4, 0.13);
-    }),
-    path(slab(width, bottom - 5, bottom), NIGHT, 0.08),
-  );
-};

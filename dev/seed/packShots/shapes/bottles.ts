@@ -1,8 +1,9 @@
-import {AMBER_GLASS, NIGHT, SILVER, WHITE} from '../inks.ts';
-import {glint, groundShadow, ribbedCap, solid} from '../lighting.ts';
+import {AMBER_GLASS, SILVER, WHITE} from '../inks.ts';
+import {glint, groundShadow, solid} from '../lighting.ts';
 import {pillKindOf} from '../pack.ts';
 import {loosePills} from '../pills.ts';
-import {line, path, slab} from '../svg.ts';
+import {slab} from '../svg.ts';
+import {flipCap, ribbedCap} from './caps.ts';
 import type {Shape} from './shape.ts';
 
 /** The outline of a bottle that widens from its neck at `top` to its full width at `shoulder`. */
@@ -66,13 +67,7 @@ export const dropper: Shape = ({pack, inks, print}) => {
 
 export const flipTopBottle: Shape = ({inks, print}) => [
   groundShadow(136),
-  solid(
-    'round',
-    slab(80, -320, -270, 12, 0),
-    inks.deep,
-    line('M-40-302H40', NIGHT, 1.4, 0.4),
-    path(slab(30, -306, -297, 4), WHITE, 0.35),
-  ),
+  flipCap(slab(80, -320, -270, 12, 0), -302, inks.deep),
   solid(
     'round',
     'M-42-276H42C72-274 80-238 80-186C80-120 72-70 68-22Q66 0 46 0H-46Q-66 0-68-22C-72-70-80-120-80-186C-80-238-72-274-42-276Z',

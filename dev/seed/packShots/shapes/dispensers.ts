@@ -1,17 +1,12 @@
 import {NIGHT, SILVER, WHITE} from '../inks.ts';
 import {glint, groundShadow, solid} from '../lighting.ts';
 import {circle, line, path, repeat, slab} from '../svg.ts';
+import {flipCap} from './caps.ts';
 import type {Shape} from './shape.ts';
 
 export const tube: Shape = ({inks, print}) => [
   groundShadow(108),
-  solid(
-    'round',
-    slab(98, -54, 0, 3, 12),
-    inks.deep,
-    line('M-49-17H49', NIGHT, 1.4, 0.4),
-    path(slab(34, -22, -12, 5), WHITE, 0.3),
-  ),
+  flipCap(slab(98, -54, 0, 3, 12), -17, inks.deep),
   solid(
     'round',
     'M-84-318H84V-298C80-220 64-130 52-62Q50-52 40-52H-40Q-50-52-52-62C-64-130-80-220-84-298Z',
