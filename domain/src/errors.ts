@@ -22,6 +22,7 @@ export const SHOP_ERRORS = {
   too_many_addresses: [422, 'Delete an address before adding another'],
 
   barcode_unknown: [404, 'Product not in catalogue'],
+  favourites_full: [422, 'You can keep up to {qty} favourites. Remove one first'],
 
   cart_empty: [422, 'Your cart is empty'],
   cart_full: [422, 'A cart holds at most 100 different products'],

@@ -58,7 +58,7 @@ export class PlacementService {
     const terms = acceptOrder(body, {quote, zone: found(facts.zone), takesCards, now});
     const {mode, slotId, paymentMethod} = body;
     const slot =
-      mode === 'scheduled' && slotId ? await claimPlace(tx, {userId, slotId}, now) : null;
+      mode === 'scheduled' && slotId ? (await claimPlace(tx, {userId, slotId}, now)).slot : null;
     if (slot && slot.branchId !== terms.branchId) throw new ApiError('mode_unavailable');
 
     const payBy = terms.status === 'pending' ? now + PAYMENT_WINDOW_MS : null;

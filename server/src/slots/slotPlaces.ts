@@ -41,20 +41,20 @@ export const lockSlot = async (
   return {...locked, slot: found((await readSlots(tx, [id], now))[0])};
 };
 
-/** Locks a slot that has a place for this customer, for the caller to hold or order. */
+/** Locks a slot that has a place for this customer, who may already hold it. */
 export const claimPlace = async (
   tx: Transaction,
   {userId, slotId}: {userId: string; slotId: string},
   now: number,
-): Promise<AdminSlot> => {
+): Promise<{slot: AdminSlot; hold: SlotHold | null}> => {
   const {slot, branch, hasRoomForOrder} = await lockSlot(tx, slotId, now);
-  const hold = await findHold(tx, {userId, branchId: branch.id}, now);
-  const hasPlace =
-    hold?.slotId === slotId
-      ? hasRoomForOrder
-      : slot.booked < slot.capacity && isOffered(slot, branch, now);
+  const held = await findHold(tx, {userId, branchId: branch.id}, now);
+  const hold = held?.slotId === slotId ? held : null;
+  const hasPlace = hold
+    ? hasRoomForOrder
+    : slot.booked < slot.capacity && isOffered(slot, branch, now);
   if (!hasPlace || !branch.active) throw new ApiError('slot_unavailable');
-  return slot;
+  return {slot, hold};
 };
 
 export const fillPlace = (tx: Transaction, slotId: string): Promise<unknown> =>

@@ -54,11 +54,12 @@ export class SlotsService {
       await lockCaller(tx, caller);
       const now = this.clock.now();
       const place = {userId: caller.id, slotId};
-      const {start, end} = await claimPlace(tx, place, now);
+      const {slot, hold} = await claimPlace(tx, place, now);
+      if (hold) return hold;
       const dueAt = now + SLOT_HOLD_MS;
       await tx.manager.upsert(SlotHoldEntity, {...place, expiresAt: new Date(dueAt)}, ['userId']);
       await this.jobs.add(tx, 'expire-slot-hold', {id: caller.id, dueAt});
-      return {slotId, start, end, expiresAt: toIso(dueAt)};
+      return {slotId, start: slot.start, end: slot.end, expiresAt: toIso(dueAt)};
     });
   }
 

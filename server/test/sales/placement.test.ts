@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {orderSchema} from '@patli/domain/api';
 import {describe, expect, it} from 'vitest';
-import {addBranch, addOffer, addZone, everyDay} from './support/catalogue.ts';
-import {ADDRESS, START_TIME} from './support/server.ts';
-import {CARD, line, NATIONAL_POSTCODE, ok, refusal, useShop} from './support/shop.ts';
+import {addBranch, addOffer, addZone, everyDay} from '../support/catalogue.ts';
+import {ADDRESS, START_TIME} from '../support/server.ts';
+import {CARD, line, NATIONAL_POSTCODE, ok, refusal, useShop} from '../support/shop.ts';
 
 const shop = useShop({cardProcessor: null});
 

@@ -1,6 +1,6 @@
 import {MINUTE_MS, PAYMENT_WINDOW_MS} from '@patli/domain';
 import {describe, expect, it} from 'vitest';
-import {ALL_RETURNED, ALL_TAKEN, CARD, loadedOrder, ok, refusal, useShop} from './support/shop.ts';
+import {ALL_RETURNED, ALL_TAKEN, CARD, loadedOrder, ok, refusal, useShop} from '../support/shop.ts';
 
 const shop = useShop();
 

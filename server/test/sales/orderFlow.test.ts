@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@patli/domain';
 import {describe, expect, it} from 'vitest';
-import {setStock} from './support/catalogue.ts';
-import {START_TIME} from './support/server.ts';
+import {setStock} from '../support/catalogue.ts';
+import {START_TIME} from '../support/server.ts';
 import {
   ALL_RETURNED,
   ALL_TAKEN,
@@ -12,7 +12,7 @@ import {
   outcomes,
   refusal,
   useShop,
-} from './support/shop.ts';
+} from '../support/shop.ts';
 
 const shop = useShop();
 
