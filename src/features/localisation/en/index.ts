@@ -9,6 +9,7 @@ import club from './club.json';
 import common from './common.json';
 import errors from './errors.json';
 import favourites from './favourites.json';
+import forms from './forms.json';
 import help from './help.json';
 import home from './home.json';
 import legal from './legal.json';
@@ -29,6 +30,7 @@ export const en = {
   common,
   errors,
   favourites,
+  forms,
   help,
   home,
   legal,

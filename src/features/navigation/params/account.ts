@@ -9,7 +9,7 @@ export type AccountParams = {
   ChangePassword: undefined;
   Addresses: undefined;
   /** `deliverHere` makes the saved address the destination. */
-  AddressForm: {addressId?: string; postcode?: string; deliverHere?: boolean} | undefined;
+  AddressForm: {addressId?: string; deliverHere?: boolean} | undefined;
   Legal: {page: 'privacy' | 'terms' | 'seller'};
   DeleteAccount: undefined;
 };

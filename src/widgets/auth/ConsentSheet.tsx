@@ -1,0 +1,29 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../shared/ui/AppText';
+import {Button} from '../../shared/ui/Button';
+import {Sheet} from '../../shared/ui/Sheet';
+import {ConsentCheck} from './ConsentCheck';
+
+type ConsentSheetProps = {provider: string; onAccept: () => void; onClose: () => void};
+
+export const ConsentSheet = ({provider, onAccept, onClose}: ConsentSheetProps): ReactNode => {
+  const {t} = useTranslation('auth');
+  const navigation = useNavigation();
+  const [isAccepted, setAccepted] = useState(false);
+  // A sheet lies over every screen, so it steps aside while the notice is being read.
+  return (
+    <Sheet visible={useIsFocused()} title={t('consent.title')} onClose={onClose}>
+      <AppText variant="item" weight="regular" color="secondary">
+        {t('consent.text', {provider})}
+      </AppText>
+      <ConsentCheck
+        checked={isAccepted}
+        onChange={setAccepted}
+        onRead={() => navigation.navigate('Legal', {page: 'privacy'})}
+      />
+      <Button label={t('signUp.action')} disabled={!isAccepted} onPress={onAccept} />
+    </Sheet>
+  );
+};
