@@ -30,6 +30,10 @@ export default defineConfig(({mode}) => {
       include: ['react-native-svg', 'react/jsx-runtime', '@zxing/library'],
       rolldownOptions: {resolve: {extensions}, plugins: [worklets]},
     },
-    build: {chunkSizeWarningLimit: 5000, reportCompressedSize: false},
+    build: {
+      chunkSizeWarningLimit: 5000,
+      reportCompressedSize: false,
+      rolldownOptions: {checks: {bundlerTimings: false}},
+    },
   };
 });

@@ -4,14 +4,6 @@ import {CrashScreen} from '../screens/CrashScreen';
 
 type CrashBoundaryProps = {onCrash: (error: Error) => void; children: ReactNode};
 
-/** A message can quote a product, a search or an address, so only the kind and the frames go. */
-const withoutMessage = (thrown: unknown): Error => {
-  if (!(thrown instanceof Error)) return new Error('A value that is not an Error was thrown');
-  const report = new Error(thrown.name);
-  report.stack = thrown.stack?.replace(thrown.message, '');
-  return report;
-};
-
 export class CrashBoundary extends Component<CrashBoundaryProps, {hasCrashed: boolean}> {
   state = {hasCrashed: false};
 
@@ -19,8 +11,8 @@ export class CrashBoundary extends Component<CrashBoundaryProps, {hasCrashed: bo
     return {hasCrashed: true};
   }
 
-  componentDidCatch(error: unknown): void {
-    this.props.onCrash(withoutMessage(error));
+  componentDidCatch(error: Error): void {
+    this.props.onCrash(error);
   }
 
   // A saved reply may be what broke the screen, and would break it again.

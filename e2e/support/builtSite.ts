@@ -1,0 +1,24 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {build, preview} from 'vite';
+import {ROOT} from './devServer.ts';
+
+/** Makes the production build that a Vite config describes, and serves it on a free port. */
+export const serveBuiltSite = async (configPath: string) => {
+  const outDir = await mkdtemp(join(tmpdir(), 'patli-site-'));
+  const config = {
+    configFile: join(ROOT, configPath),
+    logLevel: 'warn',
+    build: {outDir, emptyOutDir: true},
+  } as const;
+  await build(config);
+  const site = await preview({...config, preview: {host: '127.0.0.1', port: 0}});
+  return {
+    url: site.resolvedUrls.local[0],
+    close: async () => {
+      await site.close();
+      await rm(outDir, {recursive: true});
+    },
+  };
+};
