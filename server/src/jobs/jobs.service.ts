@@ -18,10 +18,7 @@ const MAINTENANCE_SECONDS = 15;
 @Injectable()
 export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly boss: PgBoss;
-  private readonly workers = new Map<
-    QueueName,
-    Pick<JobWorker<never>, 'start' | 'wake' | 'stop'>
-  >();
+  private readonly workers = new Map<QueueName, Pick<JobWorker<never>, keyof JobWorker<never>>>();
 
   constructor(
     {pool}: Database,
@@ -62,7 +59,8 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
   async onApplicationBootstrap(): Promise<void> {
     await this.boss.start();
     for (const [name, policy] of Object.entries(RETRY_POLICIES)) {
-      await this.boss.createQueue(name, {
+      await this.boss.createQueue(name);
+      await this.boss.updateQueue(name, {
         name,
         expireInSeconds: ABANDONED_AFTER_SECONDS,
         ...policy,

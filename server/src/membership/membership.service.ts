@@ -19,7 +19,7 @@ const MEMBER_SINCE = statement<{since: Date | null}>(
 
 // Earned units first, then what is under way, then the rest of the programme.
 const REWARDS = statement<Omit<Reward, 'product'> & {product: ProductJson}>(`
-  WITH zone AS ${zoneSql('$3')}, candidates AS (
+  WITH zone AS ${zoneSql('SELECT $3::text')}, candidates AS (
     SELECT coalesce(current.id, progress.rule_id) AS id
     FROM reward_progress progress
     LEFT JOIN reward_rules current ON current.product_id = progress.product_id AND current.active

@@ -10,10 +10,12 @@ const MOVES = {
 };
 
 // Rows are locked in the order of their product ids, so that no two carts wait for each other.
+// The ids sit in a subquery so that one plan serves carts of every size.
 // A count may have left fewer on hand than the order takes out.
 const MOVE = statement<{isCovered: boolean}>(`
   WITH locked AS (
-    SELECT product_id FROM stock WHERE branch_id = $1 AND product_id = ANY ($2::uuid[])
+    SELECT product_id FROM stock
+    WHERE branch_id = $1 AND product_id = ANY ((SELECT $2::uuid[])::uuid[])
     ORDER BY product_id FOR NO KEY UPDATE
   )
   UPDATE stock SET

@@ -35,9 +35,19 @@ export const OPEN_ORDERS = statement<{status: OrderStatus; orders: number; late:
 export const STUCK_REFUNDS = statement<Pick<Today, 'stuckRefunds'>>(`
   SELECT count(*) AS "stuckRefunds" FROM orders WHERE ${IN_BRANCH} AND id IN (${STUCK_REFUNDS_SQL})`);
 
-export const LOW_STOCK = statement<Today['lowStock'][number]>(`
+const lowStockSql = (condition: string): string => `
   SELECT p.id AS "productId", p.sku, p.name, b.id AS "branchId", b.name AS "branchName",
     greatest(qty - reserved, 0) AS "availableQty"
   FROM stock JOIN products p ON p.id = product_id JOIN branches b ON b.id = branch_id
-  WHERE ${IN_BRANCH} AND p.active AND b.active AND qty - reserved <= ${LOW_STOCK_UNITS}
-  ORDER BY qty - reserved, p.sort_name, b.name LIMIT ${LOW_STOCK_ROWS}`);
+  WHERE ${IN_BRANCH} AND p.active AND b.active AND ${condition}`;
+
+const IS_DRAINED_BY_ORDERS = `qty - reserved <= ${LOW_STOCK_UNITS} AND (product_id, branch_id) IN (
+  SELECT line.product_id, o.branch_id
+  FROM orders o JOIN order_lines line ON line.order_id = o.id WHERE ${IS_OPEN_SQL})`;
+
+// An index on what is available would slow every reservation, so each cause is looked up by itself.
+export const LOW_STOCK = statement<Today['lowStock'][number]>(`
+  (${lowStockSql(`qty <= ${LOW_STOCK_UNITS}`)}
+    ORDER BY qty, product_id, branch_id LIMIT ${LOW_STOCK_ROWS})
+  UNION ${lowStockSql(IS_DRAINED_BY_ORDERS)}
+  ORDER BY "availableQty", name, "branchName" LIMIT ${LOW_STOCK_ROWS}`);
