@@ -22,3 +22,9 @@ void i18n.init({
   initAsync: false,
   interpolation: {escapeValue: false},
 });
+
+// `{{time, clock}}` gives a Spanish time its article: "la 1:30", but "las 2:30".
+i18n.services.formatter?.add(
+  'clock',
+  (time: string) => `${time.startsWith('1:') ? 'la' : 'las'} ${time}`,
+);
