@@ -1,5 +1,7 @@
 import type {NestFastifyApplication} from '@nestjs/platform-fastify';
+import {DataSource} from 'typeorm';
 import type {Config} from './config.ts';
+import {withStartupLock} from './database/startupLock.ts';
 import {StartupError} from './startupError.ts';
 
 /** Starts the server and gives its address. */
@@ -8,6 +10,8 @@ export const listen = async (
   {host, port}: Config,
 ): Promise<string> => {
   try {
+    // The job queue makes its own tables as it starts, and two doing so at once deadlock.
+    await withStartupLock(app.get(DataSource), () => app.init());
     await app.listen(port, host);
     return await app.getUrl();
   } catch (error) {

@@ -13,6 +13,9 @@ const describeError = (error: Error & {code?: string}) => ({
 export const createLogger = (level: LevelWithSilent): Logger =>
   pino({level, timestamp: pino.stdTimeFunctions.isoTime, serializers: {err: describeError}});
 
+// Nest announces every module and route as it starts.
+const START_UP_CHATTER = new Set<unknown>(['InstanceLoader', 'RoutesResolver', 'RouterExplorer']);
+
 /** Sends what is written to Nest's `Logger` to pino. Nest passes the logger's name last. */
 export const asNestLogger = (logger: Logger): LoggerService => {
   const writer =
@@ -21,7 +24,11 @@ export const asNestLogger = (logger: Logger): LoggerService => {
       const [message] = parts;
       const context = parts.slice(1).findLast(part => typeof part === 'string');
       const err = parts.find(part => part instanceof Error);
-      logger[level]({context, err}, typeof message === 'string' ? message : 'Failed');
+      const isChatter = level === 'info' && START_UP_CHATTER.has(context);
+      logger[isChatter ? 'debug' : level](
+        {context, err},
+        typeof message === 'string' ? message : 'Failed',
+      );
     };
   return {
     debug: writer('debug'),

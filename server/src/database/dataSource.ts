@@ -2,23 +2,15 @@ import {DataSource} from 'typeorm';
 import {ACCOUNT_ENTITIES} from '../accounts/entities.ts';
 import {CATALOGUE_ENTITIES} from '../catalogue/entities.ts';
 import {SALES_ENTITIES} from '../orders/entities.ts';
+import {columnParsers} from './columnParsers.ts';
 import {withConnectionAdvice} from './connectionAdvice.ts';
 import {Accounts1799000000001} from './migrations/1799000000001-Accounts.ts';
 import {Catalogue1799000000002} from './migrations/1799000000002-Catalogue.ts';
 import {Sales1799000000003} from './migrations/1799000000003-Sales.ts';
 import {PostgresNamingStrategy} from './namingStrategy.ts';
-import {columnParsers} from './columnParsers.ts';
+import {withStartupLock} from './startupLock.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-
-/** Instances that start together take turns, and the later ones find nothing left to do. */
-const migrate = async (dataSource: DataSource): Promise<void> => {
-  const lock = dataSource.createQueryRunner();
-  await lock.query(`SELECT pg_advisory_lock(hashtext('patli migrations'))`);
-  await dataSource.runMigrations({transaction: 'all'});
-  await lock.query('SELECT pg_advisory_unlock_all()');
-  await lock.release();
-};
 
 /** Connects, and brings the schema up to date. */
 export const openDataSource = async (url: string, poolSize = 2): Promise<DataSource> => {
@@ -44,7 +36,8 @@ export const openDataSource = async (url: string, poolSize = 2): Promise<DataSou
     },
   });
   try {
-    await migrate(await dataSource.initialize());
+    await dataSource.initialize();
+    await withStartupLock(dataSource, () => dataSource.runMigrations({transaction: 'all'}));
     return dataSource;
   } catch (error) {
     if (dataSource.isInitialized) await dataSource.destroy();
