@@ -53,3 +53,14 @@ export const signOut = async app => {
   await app.page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
   await expect(app.button('Sign in or create account')).toBeVisible();
 };
+
+/** Ends the session just as the app next calls `url`, so that this call is the one refused. */
+export const expireDuring = (app, url: string) =>
+  app.page.route(
+    url,
+    async route => {
+      await app.expireSession();
+      await route.continue();
+    },
+    {times: 1},
+  );

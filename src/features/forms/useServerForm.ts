@@ -38,7 +38,7 @@ export const useServerForm = <Values extends Record<string, string | boolean>, R
   onSent,
 }: FormOptions<Values, Result>): ServerForm<Values> => {
   const inputs = useRef<Record<string, TextInput | null>>({});
-  const [refusal, setRefusal] = useState<{error: unknown; values: Values}>();
+  const [error, setError] = useState<unknown>();
   const [sent, setSent] = useState<{result: Result}>();
 
   const formik = useFormik({
@@ -46,16 +46,18 @@ export const useServerForm = <Values extends Record<string, string | boolean>, R
     validationSchema: object(rules as Record<string, Schema>),
     onSubmit: async (values, {resetForm}) => {
       Keyboard.dismiss();
-      setRefusal(undefined);
+      setError(undefined);
       try {
         const result = await send(values);
         resetForm({values});
         setSent({result});
-      } catch (error) {
-        setRefusal({error, values});
+      } catch (refusal) {
+        setError(refusal);
       }
     },
   });
+
+  useEffect(() => setError(undefined), [formik.values]);
 
   const report = useEffectEvent((result: Result) => onSent?.(result));
   useEffect(() => {
@@ -71,7 +73,6 @@ export const useServerForm = <Values extends Record<string, string | boolean>, R
     if (firstWrong) inputs.current[firstWrong]?.focus();
   };
 
-  const error = refusal?.values === formik.values ? refusal.error : undefined;
   const blamed = error instanceof ApiError ? blame?.[error.code] : undefined;
   const refusalText = error ? describeError(error) : undefined;
 

@@ -10,6 +10,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSettings} from '../../features/api/settingsApi';
 import type {ScreenProps} from '../../features/navigation/routes';
+import {useAppSelector} from '../../features/redux/store';
+import {selectAccountId} from '../../features/session/sessionSlice';
 import {useUser} from '../../features/session/useUser';
 import {ListRow} from '../../shared/ui/ListRow';
 import {Screen} from '../../shared/ui/Screen';
@@ -25,6 +27,8 @@ import {LEGAL_PAGES, type LegalPage} from '../../widgets/legal/legalPages';
 export const AccountScreen = ({navigation: {navigate}}: ScreenProps<'Account'>): ReactNode => {
   const {t} = useTranslation(['account', 'auth', 'legal']);
   const user = useUser();
+  // An expired session leaves its data on the phone, and signing out is the way to erase it.
+  const holdsAccount = useAppSelector(selectAccountId) !== null;
   const settings = useSettings().data;
   return (
     <Screen>
@@ -99,7 +103,6 @@ export const AccountScreen = ({navigation: {navigate}}: ScreenProps<'Account'>):
               onPress={() => navigate('ResetPassword', {email: user.email})}
             />
           )}
-          {user && <SignOutRow />}
         </MenuCard>
         <MenuCard>
           {(Object.keys(LEGAL_PAGES) as LegalPage[]).map(page => (
@@ -112,6 +115,11 @@ export const AccountScreen = ({navigation: {navigate}}: ScreenProps<'Account'>):
             />
           ))}
         </MenuCard>
+        {holdsAccount && (
+          <MenuCard>
+            <SignOutRow />
+          </MenuCard>
+        )}
         {user && (
           <TextButton
             label={t('deletion.title')}

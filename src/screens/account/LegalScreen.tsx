@@ -73,6 +73,11 @@ export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
             ))}
           </Card>
         ))}
+        {page !== 'seller' && (
+          <AppText variant="meta" color="secondary" align="center">
+            {t('updated')}
+          </AppText>
+        )}
       </ScreenScroll>
     </Screen>
   );

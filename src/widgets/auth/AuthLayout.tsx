@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
@@ -15,22 +15,31 @@ import {Glows} from './Glows';
 
 type AuthLayoutProps = {title: string; text: string; children: ReactNode};
 
+const HERO_SHARE = 0.27;
+
 /** The glowing gradient, with a white panel overlapping it. */
 export const AuthLayout = ({title, text, children}: AuthLayoutProps): ReactNode => {
   const styles = useStyles();
-  const {gradients} = useTheme();
+  const {gradients, isLargeText} = useTheme();
+  const {height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
   const {offset, scrollProps} = useScrollTracking();
   return (
     <Screen darkTop ground="surface">
       <ScreenScroll {...scrollProps} bounces={false} contentContainerStyle={styles.page}>
-        <View style={[styles.hero, {paddingTop: top + space.xl}]}>
+        <View
+          style={[
+            styles.hero,
+            {paddingTop: top, minHeight: isLargeText ? 0 : height * HERO_SHARE},
+          ]}>
           <Gradient colors={gradients.hero} />
           <Glows />
           <View style={[styles.back, {top: top + 6}]}>
             <BackButton color="onFill" />
           </View>
-          <Wordmark size={52} />
+          <View style={styles.brand}>
+            <Wordmark size={52} />
+          </View>
         </View>
         <View style={[styles.panel, {paddingBottom: bottom + space.md}]}>
           <View style={styles.words}>
@@ -51,7 +60,13 @@ export const AuthLayout = ({title, text, children}: AuthLayoutProps): ReactNode 
 
 const useStyles = createStyles(({colors, gradients}) => ({
   page: {gap: 0, paddingBottom: 0},
-  hero: {alignItems: 'center', paddingBottom: radius.card + 36, backgroundColor: gradients.hero[0]},
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: radius.card,
+    backgroundColor: gradients.hero[0],
+  },
+  brand: {paddingBottom: space.lg},
   back: {position: 'absolute', left: space.xs},
   panel: {
     gap: space.gutter,
