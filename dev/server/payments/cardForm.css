@@ -1,3 +1,12 @@
+@font-face {
+  font-family: Figtree;
+  src: url('Figtree-Regular.ttf');
+}
+@font-face {
+  font-family: Figtree;
+  font-weight: 600 700;
+  src: url('Figtree-Bold.ttf');
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -7,7 +16,7 @@ body {
   background: #fff;
   color: #1b1648;
   font:
-    16px/1.35 system-ui,
+    16px/1.35 Figtree,
     sans-serif;
 }
 form {

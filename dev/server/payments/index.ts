@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {basename} from 'node:path';
 import {formatMoney, LANGUAGES} from '@patli/domain';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
@@ -14,7 +15,12 @@ export type PaymentStandIn = {
   close: () => Promise<void>;
 };
 
-const FORM_ASSETS = {'cardForm.css': 'text/css', 'cardForm.js': 'text/javascript'};
+const FORM_ASSETS = {
+  'cardForm.css': 'text/css',
+  'cardForm.js': 'text/javascript',
+  '../../../assets/fonts/Figtree-Regular.ttf': 'font/ttf',
+  '../../../assets/fonts/Figtree-Bold.ttf': 'font/ttf',
+};
 
 const ledgerQuerySchema = z.object({orderId: z.guid().catch('')});
 const formQuerySchema = z.object({
@@ -43,7 +49,7 @@ export const createPaymentStandIn = async (databaseUrl: string): Promise<Payment
     });
 
     for (const [file, type] of Object.entries(FORM_ASSETS)) {
-      fastify.get(`/dev/${file}`, async (_request, reply) =>
+      fastify.get(`/dev/${basename(file)}`, async (_request, reply) =>
         reply.type(type).send(await readFile(new URL(file, import.meta.url))),
       );
     }

@@ -14,9 +14,6 @@ import {CouponEntity} from '../coupons/coupon.entity.ts';
 import {BranchEntity} from '../places/branch.entity.ts';
 import {SlotEntity} from '../slots/slot.entity.ts';
 
-// A full cart at the highest prices overflows an int, and the driver reads a bigint as text.
-const AS_NUMBER = {transformer: {from: Number, to: (cents: number) => cents}};
-
 @Entity('orders')
 @Unique('orders_serial', ['serial'])
 @Check(
@@ -47,9 +44,12 @@ const AS_NUMBER = {transformer: {from: Number, to: (cents: number) => cents}};
 @Check('orders_owner', "user_id IS NOT NULL OR status IN ('delivered', 'cancelled')")
 @Index('orders_once_per_key', ['idempotencyKey', 'userId'], {unique: true})
 @Index('orders_by_user', ['userId', 'serial'])
-@Index('orders_by_status', ['status', 'promisedAt'])
-@Index('orders_by_branch', ['branchId', 'promisedAt'])
+@Index('orders_by_status', ['status', 'serial'])
+@Index('orders_by_branch', ['branchId', 'serial'])
 @Index('orders_by_promise', ['promisedAt'])
+@Index('orders_open_by_promise', ['promisedAt'], {
+  where: "status NOT IN ('delivered', 'cancelled')",
+})
 @Index('orders_by_creation', ['createdAt'])
 @Index('orders_by_phone', {synchronize: false})
 @Index('orders_by_delivery', ['deliveredAt'], {where: 'delivered_at IS NOT NULL'})
@@ -91,19 +91,19 @@ export class OrderEntity {
   @ForeignKey(() => SlotEntity)
   slotId!: string | null;
 
-  @Column('bigint', AS_NUMBER)
+  @Column('bigint')
   subtotalCents!: number;
 
-  @Column('bigint', AS_NUMBER)
+  @Column('bigint')
   discountCents!: number;
 
-  @Column('bigint', AS_NUMBER)
+  @Column('bigint')
   rewardDiscountCents!: number;
 
-  @Column('bigint', AS_NUMBER)
+  @Column('bigint')
   shippingCents!: number;
 
-  @Column('bigint', AS_NUMBER)
+  @Column('bigint')
   totalCents!: number;
 
   @Column('uuid', {nullable: true})

@@ -102,9 +102,11 @@ const ORDERS = `
   );
   CREATE UNIQUE INDEX orders_once_per_key ON orders (idempotency_key, user_id);
   CREATE INDEX orders_by_user ON orders (user_id, serial);
-  CREATE INDEX orders_by_status ON orders (status, promised_at);
-  CREATE INDEX orders_by_branch ON orders (branch_id, promised_at);
+  CREATE INDEX orders_by_status ON orders (status, serial);
+  CREATE INDEX orders_by_branch ON orders (branch_id, serial);
   CREATE INDEX orders_by_promise ON orders (promised_at);
+  CREATE INDEX orders_open_by_promise ON orders (promised_at)
+    WHERE status NOT IN ('delivered', 'cancelled');
   CREATE INDEX orders_by_creation ON orders (created_at);
   CREATE INDEX orders_by_phone ON orders ((address_snapshot ->> 'phone'));
   CREATE INDEX orders_by_delivery ON orders (delivered_at) WHERE delivered_at IS NOT NULL;
