@@ -1,5 +1,5 @@
 import type {LoggerService} from '@nestjs/common';
-import {type Level, type LevelWithSilent, type Logger, pino} from 'pino';
+import {type DestinationStream, type Level, type LevelWithSilent, type Logger, pino} from 'pino';
 import {isDataException} from './database/databaseErrors.ts';
 
 // Only these fields are kept: a database error also carries the query's values and the failing row.
@@ -10,8 +10,11 @@ const describeError = (error: Error & {code?: string}) => ({
   stack: error.stack?.match(/(?<=^ {4}at ).+/gm),
 });
 
-export const createLogger = (level: LevelWithSilent): Logger =>
-  pino({level, timestamp: pino.stdTimeFunctions.isoTime, serializers: {err: describeError}});
+export const createLogger = (level: LevelWithSilent, destination?: DestinationStream): Logger =>
+  pino(
+    {level, timestamp: pino.stdTimeFunctions.isoTime, serializers: {err: describeError}},
+    destination,
+  );
 
 // Nest announces every module and route as it starts.
 const START_UP_CHATTER = new Set<unknown>(['InstanceLoader', 'RoutesResolver', 'RouterExplorer']);

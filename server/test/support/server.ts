@@ -6,6 +6,7 @@ import {UserEntity} from '../../src/accounts/user.entity.ts';
 import {readConfig} from '../../src/config.ts';
 import {createServer} from '../../src/createServer.ts';
 import {Database} from '../../src/database/database.service.ts';
+import {listen} from '../../src/listen.ts';
 import {SessionsService} from '../../src/sessions/sessions.service.ts';
 import {createClient} from './client.ts';
 import {uniqueDatabaseUrl} from './templateDatabase.ts';
@@ -72,14 +73,16 @@ export const createTestServer = ({adapters = {}, env = {}} = {}) => {
     start: async () => {
       if (!env.DATABASE_URL)
         await createDatabase(server.databaseUrl, inject('templateDatabaseUrl'));
+      const config = readConfig({
+        ...GENEROUS_RATE_LIMITS,
+        DATABASE_URL: server.databaseUrl,
+        DATABASE_POOL_SIZE: '6',
+        PORT: '0',
+        LOG_LEVEL: 'error',
+        ...env,
+      });
       server.app = await createServer({
-        config: readConfig({
-          ...GENEROUS_RATE_LIMITS,
-          DATABASE_URL: server.databaseUrl,
-          DATABASE_POOL_SIZE: '6',
-          LOG_LEVEL: 'error',
-          ...env,
-        }),
+        config,
         adapters: {
           cardProcessor: null,
           pushSender: null,
@@ -90,8 +93,7 @@ export const createTestServer = ({adapters = {}, env = {}} = {}) => {
         },
       });
       server.database = server.app.get(Database);
-      await server.app.listen(0, '127.0.0.1');
-      server.url = await server.app.getUrl();
+      server.url = await listen(server.app, config);
     },
 
     stop: async () => {
