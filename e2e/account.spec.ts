@@ -1,0 +1,92 @@
+import {field, fill, press} from './support/accountForms.ts';
+import {expect, line, test} from './support/fixtures.ts';
+
+test('a guest is invited to sign in, and still reaches branches and help', async ({app, page}) => {
+  await app.open();
+  await app.tab('Account').click();
+  await expect(app.button('Sign in or create account')).toBeVisible();
+  await expect(app.button(/Orders|Addresses|Sign out|Delete account/)).toHaveCount(0);
+  for (const name of [/^Branches/, /^Help/]) {
+    await app.button(name).click();
+    await expect(app.heading(name)).toBeVisible();
+    await press(page, 'Back');
+  }
+});
+
+test("the legal pages carry the seller's settings and the shop's own figures", async ({
+  app,
+  page,
+  shop,
+}) => {
+  const seller = await shop.guest.get('/settings');
+  await app.open();
+  await app.tab('Account').click();
+  for (const [title, ...facts] of [
+    ['Privacy notice', seller.sellerName, seller.privacyEmail, 'sensitive personal data'],
+    ['Terms and conditions', 'within 90 minutes', 'at least MXN 1,000', 'after 30 minutes'],
+    ["Seller's details", seller.sellerTaxId, seller.sellerAddress, seller.sanitaryLicence],
+  ]) {
+    await press(page, title);
+    for (const fact of facts) await expect(app.text(fact)).toBeVisible();
+    await press(page, 'Back');
+  }
+});
+
+test('the language changes at once, stays, and reaches the account', async ({app, page, shop}) => {
+  const customer = await shop.customer();
+  await app.open({as: customer});
+  await app.tab('Account').click();
+  await app.button('Language').click();
+  await page.getByRole('radio', {name: 'Español'}).click();
+  await expect(app.button('Cerrar sesión')).toBeVisible();
+  await expect.poll(async () => (await customer.get('/me')).language).toBe('es');
+  await app.restart();
+  await expect(app.tab('Cuenta')).toBeVisible();
+});
+
+test('an edited profile is saved, or discarded only after a question', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const customer = await shop.customer();
+  await app.open({as: customer});
+  await app.tab('Account').click();
+  await app.button('Ana López').click();
+  await expect(field(page, 'Mobile')).toHaveValue('55 1234 5678');
+  await fill(page, {'Full name': 'Ana'});
+  await press(page, 'Back');
+  await press(page, 'Discard');
+
+  await app.button('Ana López').click();
+  await fill(page, {'Full name': 'Ana María López', Mobile: '+52 1 33 8765 4321'});
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save changes');
+  await expect(app.button('Ana María López')).toBeVisible();
+  expect(await customer.get('/me')).toMatchObject({
+    name: 'Ana María López',
+    phone: '+523387654321',
+  });
+});
+
+test('an account is deleted once it has no open order', async ({app, page, shop}) => {
+  const customer = await shop.customer();
+  const order = await customer.order([line(await shop.product())]);
+  await app.open({as: customer});
+  await app.tab('Account').click();
+  await press(page, 'Delete account');
+  await press(page, 'Delete my account');
+  await press(page, 'Delete for good');
+  await expect(page.getByRole('alert')).toHaveText(
+    'An account with an open order cannot be deleted',
+  );
+  await expect(app.button('See orders')).toBeVisible();
+
+  await shop.advanceOrder(order, 'delivered');
+  await press(page, 'Delete my account');
+  await press(page, 'Delete for good');
+  await expect(app.button('Sign in or create account')).toBeVisible();
+  const {email, password} = customer;
+  expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
+});

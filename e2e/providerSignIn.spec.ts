@@ -1,0 +1,85 @@
+import {field, fill, NEW_PASSWORD, openSignIn, press} from './support/accountForms.ts';
+import {expect, test, uniqueEmail} from './support/fixtures.ts';
+import {mailedCode} from './support/outbox.ts';
+
+const continueWith = async (page, provider, {email, verified = true}) => {
+  await press(page, `Continue with ${provider}`);
+  const chooser = page.getByRole('dialog', {name: `${provider} test account`});
+  await chooser.getByLabel('E-mail').fill(email);
+  await chooser.getByLabel('Name').fill('Ana López');
+  await chooser.getByLabel('Verified address').setChecked(verified);
+  await chooser.getByRole('button', {name: 'OK'}).click();
+};
+
+for (const provider of ['Apple', 'Google']) {
+  test(`a first sign-in with ${provider} asks for consent, then a mobile`, async ({app, page}) => {
+    const email = uniqueEmail();
+    await app.open();
+    await openSignIn(app);
+    await continueWith(page, provider, {email});
+
+    const consent = page.getByRole('dialog', {name: 'One more step'});
+    await expect(consent.getByRole('button', {name: 'Create account'})).toBeDisabled();
+    await press(page, 'Read the privacy notice');
+    await expect(app.heading('Your ARCO rights')).toBeVisible();
+    await expect(consent).toBeHidden();
+    await press(page, 'Back');
+    await consent.getByRole('checkbox').click();
+    await press(page, 'Create account');
+
+    await expect(field(page, 'Full name')).toHaveValue('Ana López');
+    await fill(page, {Mobile: '(55) 1234-5678'});
+    await press(page, 'Continue');
+    await expect(app.button(email)).toBeVisible();
+    await expect(app.button('Set a password')).toBeVisible();
+  });
+}
+
+test('a password set without proof stops working, and a new one is offered', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const {email, password} = await shop.customer();
+  await app.open();
+  await openSignIn(app);
+  await continueWith(page, 'Google', {email});
+  await expect(app.heading('We secured your account')).toBeVisible();
+  expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
+
+  await press(page, 'Set a new password');
+  await press(page, 'Send code');
+  await fill(page, {Code: await mailedCode(shop, email), 'New password': NEW_PASSWORD});
+  await press(page, 'Save password');
+  await expect(app.button('Change password')).toBeVisible();
+});
+
+test('backing out says nothing, and an unverified e-mail joins no account', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const {email} = await shop.customer();
+  await app.open();
+  await openSignIn(app);
+  await press(page, 'Continue with Apple');
+  await press(page, 'Cancel');
+  await expect(app.button('Continue with Apple')).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await continueWith(page, 'Google', {email, verified: false});
+  await expect(page.getByRole('alert')).toHaveText('An account with this e-mail already exists');
+});
+
+test('what the server has not configured is not offered', async ({app, page, shop}) => {
+  await page.route(`${shop.url}/settings`, async route => {
+    const response = await route.fetch();
+    const json = {...(await response.json()), appleSignIn: false, passwordReset: false};
+    await route.fulfill({response, json});
+  });
+  await app.open();
+  await openSignIn(app);
+  await expect(app.button('Continue with Google')).toBeVisible();
+  await expect(app.button('Continue with Apple')).toBeHidden();
+  await expect(app.button('Forgot your password?')).toBeHidden();
+});
