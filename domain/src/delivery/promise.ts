@@ -1,4 +1,4 @@
-import {dateInZone, instantInZone, MINUTE_MS, shiftDate, weekdayOf} from '../time.ts';
+import {dateInZone, DAY_MS, instantInZone, MINUTE_MS, shiftDate, weekdayOf} from '../time.ts';
 import {openState, type Schedule} from './hours.ts';
 import {NATIONAL_BUSINESS_DAYS} from './modes.ts';
 
@@ -11,6 +11,15 @@ export const isAsapOffered = (schedule: Schedule, now: number): boolean => {
   const state = openState(schedule, now);
   if (!state.isOpen) return false;
   return state.closesAt === null || now <= state.closesAt - LAST_CALL_MINUTES * MINUTE_MS;
+};
+
+/** When to ask `isAsapOffered` again. Null for a branch that never opens. */
+export const nextAsapChange = (schedule: Schedule, now: number): number | null => {
+  const state = openState(schedule, now);
+  if (!state.isOpen) return state.opensAt;
+  const closesAt = state.closesAt ?? now + DAY_MS;
+  const lastCall = closesAt - LAST_CALL_MINUTES * MINUTE_MS;
+  return now <= lastCall ? lastCall + 1 : closesAt;
 };
 
 export const expressPromise = (confirmedAt: number): number =>
