@@ -10,6 +10,7 @@ import {sessionSlice, signedOut} from '../session/sessionSlice';
 import {cartSlice} from './cartSlice';
 import {checkoutSlice} from './checkoutSlice';
 import {destinationSlice} from './destinationSlice';
+import {favouritesSlice} from './favouritesSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 
@@ -18,6 +19,7 @@ const slices = combineSlices(
   preferencesSlice,
   cartSlice,
   destinationSlice,
+  favouritesSlice,
   checkoutSlice,
   recentSearchesSlice,
 );

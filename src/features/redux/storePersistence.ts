@@ -10,6 +10,7 @@ const VERSIONS: Record<SliceName, number> = {
   preferences: 1,
   cart: 1,
   destination: 1,
+  favourites: 1,
   checkout: 1,
   recentSearches: 1,
 };

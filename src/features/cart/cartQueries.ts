@@ -1,0 +1,57 @@
+import type {QuoteBody} from '@patli/domain/api';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {fetchQuote} from '../api/cartApi';
+import {queryClient} from '../api/http/queryClient';
+import {usePostcode} from '../destination/useDestination';
+import {quoteReceived} from '../redux/cartSlice';
+import {store, useAppSelector} from '../redux/store';
+import {selectUser} from '../session/sessionSlice';
+import {useIsMember} from '../session/useUser';
+import {syncCart} from './syncCart';
+
+// These queries put their replies in the store, and serve to schedule and to report failure.
+
+const useUserId = (): string | undefined => useAppSelector(state => selectUser(state)?.id);
+
+export const useSyncQuery = (): UseQueryResult<null> => {
+  const userId = useUserId();
+  return useQuery({
+    queryKey: ['cart', 'sync', userId],
+    queryFn: () => syncCart(userId!).then(() => null),
+    enabled: userId !== undefined,
+    staleTime: 0,
+    gcTime: 0,
+  });
+};
+
+export const useQuoteBody = (): QuoteBody & {postcode: string | null} => ({
+  lines: useAppSelector(state => state.cart.lines).map(({productId, qty}) => ({productId, qty})),
+  postcode: usePostcode(),
+  couponCode: useAppSelector(state => state.cart.coupon?.code),
+  useRewards: useAppSelector(state => state.cart.useRewards),
+});
+
+/** A change to the cart or to the shopper changes the key, which aborts the quote on its way. */
+export const useQuoteQuery = (): UseQueryResult<null> => {
+  const body = useQuoteBody();
+  const isMember = useIsMember();
+  return useQuery({
+    queryKey: ['cart', 'quote', useUserId(), isMember, body],
+    queryFn: async ({signal}) => {
+      const quote = await fetchQuote(body, signal);
+      store.dispatch(quoteReceived({quote, postcode: body.postcode}));
+      // The shopper joined or left on another phone.
+      if (quote.isMember !== isMember) void queryClient.invalidateQueries({queryKey: ['me']});
+      return null;
+    },
+    enabled: body.lines.length > 0,
+    staleTime: 0,
+    gcTime: 0,
+  });
+};
+
+export const refreshCart = async (): Promise<void> => {
+  const refresh = (name: string): Promise<void> =>
+    queryClient.invalidateQueries({queryKey: [name]}, {cancelRefetch: false});
+  await Promise.all([refresh('cart'), refresh('membership')]);
+};
