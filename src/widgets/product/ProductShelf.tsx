@@ -1,0 +1,47 @@
+import type {Product} from '@patli/domain/api';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {space} from '../../shared/theme/metrics';
+import {Shimmer} from '../../shared/ui/Skeleton';
+import {CARD, useCardLayout} from './cardLayout';
+import {ProductCard} from './ProductCard';
+import {ProductCardSkeleton} from './ProductCardSkeleton';
+
+const MOST_CARDS = 10;
+
+/** The first few products in a row that scrolls sideways. Without products it is a skeleton. */
+export const ProductShelf = ({products}: {products: readonly Product[] | undefined}): ReactNode => {
+  const cell = {width: useCardLayout().shelfWidth};
+  if (!products) {
+    return (
+      <Shimmer style={[styles.row, styles.clipped]}>
+        {[0, 1, 2].map(index => (
+          <View key={index} style={cell}>
+            <ProductCardSkeleton />
+          </View>
+        ))}
+      </Shimmer>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      decelerationRate="fast"
+      snapToInterval={cell.width + CARD.gap}
+      style={styles.shelf}
+      contentContainerStyle={styles.row}>
+      {products.slice(0, MOST_CARDS).map(product => (
+        <View key={product.id} style={cell}>
+          <ProductCard product={product} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  shelf: {flexGrow: 0},
+  row: {flexDirection: 'row', gap: CARD.gap, paddingHorizontal: space.gutter},
+  clipped: {overflow: 'hidden'},
+});
