@@ -1,9 +1,47 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {queryClient} from '../../features/api/http/queryClient';
+import {space} from '../../shared/theme/metrics';
 import {Screen} from '../../shared/ui/Screen';
-import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+import {SectionHeader} from '../../shared/ui/SectionHeader';
+import {StatusBarShade, useScrollTracking} from '../../shared/ui/StatusBarShade';
+import {BuyAgainShelf} from '../../widgets/home/BuyAgainShelf';
+import {CategoryTiles} from '../../widgets/home/CategoryTiles';
+import {HomeHeader} from '../../widgets/home/HomeHeader';
+import {HomeServices} from '../../widgets/home/HomeServices';
+import {OffersCarousel} from '../../widgets/home/OffersCarousel';
+import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
-export const HomeScreen = (): ReactNode => (
-  <Screen>
-    <ScreenHeader root title="Home" />
-  </Screen>
-);
+const refreshAll = (): Promise<void> =>
+  queryClient.refetchQueries({type: 'active'}, {cancelRefetch: false, throwOnError: true});
+
+export const HomeScreen = (): ReactNode => {
+  const {t} = useTranslation('home');
+  const {offset, scrollProps} = useScrollTracking();
+  return (
+    <Screen darkTop>
+      <ScrollView
+        {...scrollProps}
+        refreshControl={usePullToRefresh(refreshAll)}
+        showsVerticalScrollIndicator={false}>
+        <HomeHeader />
+        <View style={styles.sections}>
+          <OffersCarousel />
+          <View>
+            <SectionHeader title={t('categories')} />
+            <CategoryTiles />
+          </View>
+          <BuyAgainShelf />
+          <View>
+            <SectionHeader title={t('more')} />
+            <HomeServices />
+          </View>
+        </View>
+      </ScrollView>
+      <StatusBarShade offset={offset} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({sections: {gap: space.xs, paddingBottom: space.md}});

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {CartView} from '../../features/cart/cartView';
+import {useLineFix} from '../../features/cart/useLineFix';
+import {useIsOnline} from '../../features/api/http/connection';
+import {describeProblem} from '../../features/localisation/describeError';
+import {useFormat} from '../../features/localisation/useFormat';
+import {requireSignIn} from '../../features/session/signInFlow';
+import {Button} from '../../shared/ui/Button';
+import {Notice} from '../../shared/ui/Notice';
+import {ScreenFooter} from '../../shared/ui/ScreenFooter';
+import type {Action} from '../../shared/ui/TextButton';
+
+type Obstacle = {title: string; text?: string; action?: Action};
+
+const useObstacle = ({blockers: [blocker], items, isComplete}: CartView): Obstacle | null => {
+  const {t} = useTranslation('cart');
+  const fixFor = useLineFix();
+  if (!useIsOnline())
+    return {title: describeProblem({code: 'offline'}), text: t('blocked.offline')};
+  if (!isComplete) return {title: t('blocked.loading')};
+  if (!blocker) return null;
+  const item = items.find(({productId}) => productId === blocker.productId);
+  return {title: describeProblem(blocker), text: item?.product.name, action: item && fixFor(item)};
+};
+
+/** The button stays tappable when checkout is blocked, and then says why. */
+export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
+  const {t} = useTranslation('cart');
+  const {money} = useFormat();
+  const navigation = useNavigation();
+  const obstacle = useObstacle(cart);
+  const [wasStopped, setStopped] = useState(false);
+  if (wasStopped && !obstacle) setStopped(false);
+
+  return (
+    <ScreenFooter>
+      {wasStopped && obstacle && <Notice stacked tone="error" icon={CircleAlert} {...obstacle} />}
+      <Button
+        label={t('checkout')}
+        detail={cart.isComplete ? money(cart.totalCents) : undefined}
+        onPress={() =>
+          obstacle
+            ? setStopped(true)
+            : requireSignIn(() => navigation.navigate('Checkout'), 'checkout')
+        }
+      />
+    </ScreenFooter>
+  );
+};

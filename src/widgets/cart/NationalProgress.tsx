@@ -1,0 +1,34 @@
+import {NATIONAL_MINIMUM_CENTS, type Problem} from '@patli/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {describeProblem} from '../../features/localisation/describeError';
+import {useFormat} from '../../features/localisation/useFormat';
+import {space} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {ProgressBar} from '../../shared/ui/ProgressBar';
+
+export const NationalProgress = ({blockers}: {blockers: readonly Problem[]}): ReactNode => {
+  const {t} = useTranslation('cart');
+  const {money} = useFormat();
+  const shortfall = blockers.find(blocker => blocker.code === 'national_minimum');
+  const minimum = t('national.minimum', {amount: money(NATIONAL_MINIMUM_CENTS)});
+  return (
+    <View style={styles.progress}>
+      <AppText aria-live="polite" weight="semibold" color={shortfall ? 'text' : 'success'}>
+        {shortfall ? describeProblem(shortfall) : t('national.reached')}
+      </AppText>
+      <ProgressBar
+        label={minimum}
+        value={NATIONAL_MINIMUM_CENTS - (shortfall?.amountCents ?? 0)}
+        max={NATIONAL_MINIMUM_CENTS}
+        color={shortfall ? 'selected' : 'success'}
+      />
+      <AppText variant="meta" color="secondary">
+        {minimum}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({progress: {gap: 6, padding: space.xs}});

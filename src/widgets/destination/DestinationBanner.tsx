@@ -1,0 +1,47 @@
+import {
+  EXPRESS_MINUTES,
+  formatStreetLine,
+  locatePostcode,
+  NATIONAL_MINIMUM_CENTS,
+} from '@patli/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDeliveryKind} from '../../features/destination/useDeliveryPromise';
+import {useDestination} from '../../features/destination/useDestination';
+import {useFormat} from '../../features/localisation/useFormat';
+import {Captioned} from '../../shared/ui/Captioned';
+import {HeroPanel} from '../../shared/ui/HeroHeader';
+import {Icon} from '../../shared/ui/Icon';
+import {DELIVERY_ICONS} from './deliveryIcons';
+import {DestinationSheet} from './DestinationSheet';
+
+/** Home's banner: what can be promised now, and to where. */
+export const DestinationBanner = (): ReactNode => {
+  const {t} = useTranslation('cart', {keyPrefix: 'destination'});
+  const {money} = useFormat();
+  const {address, postcode} = useDestination();
+  const kind = useDeliveryKind();
+  const [isPicking, setPicking] = useState(false);
+
+  const terms = {minutes: EXPRESS_MINUTES, amount: money(NATIONAL_MINIMUM_CENTS)};
+  const area = postcode
+    ? [t('postcodeOf', {postcode}), locatePostcode(postcode)?.state].filter(Boolean).join(' · ')
+    : t('invitation');
+  const bolt = kind === 'asap' ? 'bolt' : undefined;
+
+  return (
+    <>
+      <HeroPanel onPress={() => setPicking(true)}>
+        <Icon glyph={DELIVERY_ICONS[kind]} color={bolt ?? 'onFill'} fill={bolt} />
+        <Captioned
+          color="onFill"
+          title={postcode ? t(`promise.${kind}`, terms) : t('question')}
+          caption={address ? `${address.label} · ${formatStreetLine(address)}` : area}
+        />
+        <Icon glyph={ChevronDown} color="onFill" size={20} />
+      </HeroPanel>
+      <DestinationSheet visible={isPicking} onClose={() => setPicking(false)} />
+    </>
+  );
+};
