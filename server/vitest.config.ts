@@ -9,6 +9,8 @@ export default defineProject({
   ],
   test: {
     name: 'server',
+    // Worker threads load their TypeScript through Node, not through Vite.
+    execArgv: ['--import', new URL('../dev/register.js', import.meta.url).href],
     globalSetup: 'test/support/templateDatabase.ts',
     setupFiles: '../domain/test/seedProperties.ts',
     testTimeout: 60_000,

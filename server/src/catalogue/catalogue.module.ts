@@ -3,6 +3,9 @@ import {FavouritesController} from '../favourites/favourites.controller.ts';
 import {FavouritesService} from '../favourites/favourites.service.ts';
 import {ImagesController} from '../images/images.controller.ts';
 import {ImagesService} from '../images/images.service.ts';
+import {ImportsController} from '../imports/imports.controller.ts';
+import {ImportsService} from '../imports/imports.service.ts';
+import {SheetWorkers} from '../imports/sheetWorkers.service.ts';
 import {AdminOffersController} from '../offers/adminOffers.controller.ts';
 import {AdminOffersService} from '../offers/adminOffers.service.ts';
 import {AdminRewardRulesController} from '../offers/adminRewardRules.controller.ts';
@@ -32,6 +35,7 @@ import {ProductsService} from './products.service.ts';
     AdminZonesController,
     FavouritesController,
     ImagesController,
+    ImportsController,
     OffersController,
     PlacesController,
     ProductsController,
@@ -45,10 +49,12 @@ import {ProductsService} from './products.service.ts';
     AdminZonesService,
     FavouritesService,
     ImagesService,
+    ImportsService,
     PlacesService,
     ProductPages,
     ProductsService,
     SearchService,
+    SheetWorkers,
     StockService,
   ],
 })

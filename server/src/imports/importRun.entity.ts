@@ -1,3 +1,4 @@
+import type {ImportProgress} from '@patli/domain/api';
 import {Column, Entity, PrimaryColumn} from 'typeorm';
 
 /** How far an import has got, kept here so that any server instance can tell. */
@@ -7,7 +8,7 @@ export class ImportRunEntity {
   id!: string;
 
   @Column('text')
-  phase!: string;
+  phase!: ImportProgress['phase'];
 
   @Column('int')
   done!: number;

@@ -25,7 +25,7 @@ const PRODUCTS = `
     description text NOT NULL,
     tags text[] NOT NULL
   );
-  CREATE UNIQUE INDEX products_sku ON products (upper(sku));
+  CREATE UNIQUE INDEX products_sku ON products (upper(sku) text_pattern_ops);
   CREATE INDEX products_search ON products USING gin (search);
   CREATE INDEX products_by_name ON products (sort_name, id, active);
   CREATE INDEX products_by_price ON products (price_cents, id);

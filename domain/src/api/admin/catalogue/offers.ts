@@ -16,7 +16,7 @@ export type OfferFields = z.infer<typeof offerFields>;
 
 export type OfferFault = {
   code: 'offer_not_lower' | 'offer_dates_reversed';
-  field: keyof OfferFields;
+  field: 'offerPriceCents' | 'endsAt';
   message: string;
 };
 

@@ -1,1 +1,2 @@
-export {};
+export * from './faults.ts';
+export * from './imports.ts';
