@@ -3,9 +3,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAddresses} from '../../features/api/addressesApi';
 import type {ScreenProps} from '../../features/navigation/routes';
-import {useAppSelector} from '../../features/redux/store';
+import {addressChosen} from '../../features/redux/destinationSlice';
+import {useAppDispatch, useAppSelector} from '../../features/redux/store';
 import {useUser} from '../../features/session/useUser';
-import {showToast} from '../../features/toasts/toasts';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {AddressForm} from '../../widgets/addresses/AddressForm';
@@ -16,6 +16,7 @@ import {QueryState} from '../../widgets/status/QueryState';
 export const AddressFormScreen = ({route, navigation}: ScreenProps<'AddressForm'>): ReactNode => {
   const {t} = useTranslation('addresses', {keyPrefix: 'form'});
   const {addressId, deliverHere} = route.params ?? {};
+  const dispatch = useAppDispatch();
   const user = useUser();
   const typedPostcode = useAppSelector(state => state.destination.postcode) ?? '';
   const addresses = useAddresses();
@@ -36,7 +37,7 @@ export const AddressFormScreen = ({route, navigation}: ScreenProps<'AddressForm'
   }
 
   const handBack = (address: Address): void => {
-    if (!deliverHere) showToast({tone: 'success', text: t('saved')});
+    if (deliverHere) dispatch(addressChosen(address));
     navigation.goBack();
   };
 
