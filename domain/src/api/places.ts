@@ -1,3 +1,4 @@
+/// <reference lib="es2022.intl" />
 import {z} from 'zod';
 import {ZONE_TYPES} from '../delivery/modes.ts';
 import {WEEKDAYS} from '../time.ts';

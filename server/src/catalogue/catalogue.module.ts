@@ -57,5 +57,6 @@ import {ProductsService} from './products.service.ts';
     SheetWorkers,
     StockService,
   ],
+  exports: [PlacesService, ProductPages],
 })
 export class CatalogueModule {}

@@ -40,12 +40,9 @@ export class FavouritesService {
       await lockUser(tx, {id: userId});
       const kept = await tx.query(IDS, [userId]);
       if (kept.some(({id}) => id === productId)) return;
-      if (kept.length >= MAX_FAVOURITES)
-        throw new ApiError({
-          status: 422,
-          code: 'favourites_full',
-          message: `You can keep up to ${MAX_FAVOURITES} favourites`,
-        });
+      if (kept.length >= MAX_FAVOURITES) {
+        throw new ApiError('favourites_full', {qty: MAX_FAVOURITES});
+      }
       await tx.manager.insert(FavouriteEntity, {userId, productId});
     });
   }

@@ -1,11 +1,5 @@
-import {parentPort, workerData} from 'node:worker_threads';
-import type {
-  ExportQuery,
-  ImportProgress,
-  ImportResult,
-  SheetKind,
-  TemplateQuery,
-} from '@patli/domain/api';
+import type {MessagePort} from 'node:worker_threads';
+import type {ExportQuery, ImportResult, SheetKind, TemplateQuery} from '@patli/domain/api';
 import {Client} from 'pg';
 import {columnParsers} from '../database/columnParsers.ts';
 import {queryOn} from '../database/statement.ts';
@@ -20,17 +14,13 @@ export type Task =
 
 export type Outcomes = {import: ImportResult; export: Uint8Array; template: Uint8Array};
 
-export type WorkerInput = {task: Task; databaseUrl: string};
+export type WorkerInput = {task: Task; databaseUrl: string; progress: MessagePort};
 
-export type WorkerMessage<Outcome = unknown> =
-  | {progress: ImportProgress}
-  | {outcome: Outcome}
-  | {refused: Pick<ApiError, 'code' | 'message' | 'details'>};
+/** A refusal travels as data, since an error loses its class between threads. */
+export type WorkerReply<Outcome = unknown> =
+  {outcome: Outcome} | {refused: Pick<ApiError, 'code' | 'message' | 'details'>};
 
-const {task, databaseUrl}: WorkerInput = workerData;
-const send = (message: WorkerMessage): void => parentPort?.postMessage(message);
-
-const perform = async (): Promise<Outcomes[Task['type']]> => {
+const perform = async ({task, databaseUrl, progress}: WorkerInput): Promise<unknown> => {
   if (task.type === 'template') return SHEETS[task.kind].template(task.query);
   const client = new Client({
     connectionString: databaseUrl,
@@ -40,16 +30,18 @@ const perform = async (): Promise<Outcomes[Task['type']]> => {
   await client.connect();
   try {
     return task.type === 'import'
-      ? await runImport(client, task, progress => send({progress}))
+      ? await runImport(client, task, note => progress.postMessage(note))
       : await SHEETS[task.kind].export({query: queryOn(client)}, task.query, task.now);
   } finally {
     await client.end();
   }
 };
 
-try {
-  send({outcome: await perform()});
-} catch (error) {
-  if (!(error instanceof ApiError)) throw error;
-  send({refused: {code: error.code, message: error.message, details: error.details}});
-}
+export default async (input: WorkerInput): Promise<WorkerReply> => {
+  try {
+    return {outcome: await perform(input)};
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return {refused: {code: error.code, message: error.message, details: error.details}};
+  }
+};

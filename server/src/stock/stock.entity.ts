@@ -4,6 +4,7 @@ import {BranchEntity} from '../places/branch.entity.ts';
 
 @Entity('stock')
 @Check('stock_quantities', 'qty >= 0 AND reserved >= 0')
+@Index('stock_running_low', ['qty', 'productId', 'branchId'], {where: 'qty <= 5'})
 export class StockEntity {
   @PrimaryColumn('uuid')
   @ForeignKey(() => ProductEntity, {name: 'stock_product'})

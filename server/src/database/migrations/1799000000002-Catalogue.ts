@@ -123,7 +123,8 @@ const PLACES = `
     PRIMARY KEY (product_id, branch_id),
     CONSTRAINT stock_quantities CHECK (qty >= 0 AND reserved >= 0)
   ) WITH (fillfactor = 85);
-  CREATE INDEX stock_by_branch ON stock (branch_id)`;
+  CREATE INDEX stock_by_branch ON stock (branch_id);
+  CREATE INDEX stock_running_low ON stock (qty, product_id, branch_id) WHERE qty <= 5`;
 
 const OFFERS = `
   CREATE TABLE offers (
