@@ -4,7 +4,7 @@ import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import type {PushSender} from '../../server/src/notifications/pushSender.ts';
 
-export type PushStandIn = {pushSender: PushSender; routes: (fastify: FastifyInstance) => void};
+type PushStandIn = {pushSender: PushSender; routes: (fastify: FastifyInstance) => void};
 
 const POLL_MS = 25_000;
 const KEPT_MESSAGES = 1000;

@@ -9,7 +9,7 @@ import {cardFormPage} from './cardFormPage.ts';
 import {type LedgerEntry, openLedger} from './ledger.ts';
 import {CARD_FORM_PATH, createProcessor} from './processor.ts';
 
-export type PaymentStandIn = {
+type PaymentStandIn = {
   cardProcessor: CardProcessor;
   routes: (fastify: FastifyInstance) => void;
   close: () => Promise<void>;

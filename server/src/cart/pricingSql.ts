@@ -5,7 +5,7 @@ import {couponOrdersSql} from '../coupons/couponSql.ts';
 import {zoneJsonSql, zoneSql} from '../places/zoneSql.ts';
 import {toIso} from '../toIso.ts';
 
-export type PricingRequest = Omit<QuoteBody, 'postcode'> & {userId: string | null; now: number};
+type PricingRequest = Omit<QuoteBody, 'postcode'> & {userId: string | null; now: number};
 
 export type PricingFacts = {
   zone: Zone | null;

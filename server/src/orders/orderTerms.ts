@@ -11,7 +11,7 @@ import {ApiError} from '../http/index.ts';
 
 type Payment = {paymentMethod: PaymentMethod; changeForCents?: number | null};
 
-export type OrderTerms = {branchId: string; status: OrderStatus; changeForCents: number | null};
+type OrderTerms = {branchId: string; status: OrderStatus; changeForCents: number | null};
 
 type Circumstances = {quote: Quote; zone: Zone; takesCards: boolean; now: number};
 

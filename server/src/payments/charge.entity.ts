@@ -1,7 +1,7 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn, Unique} from 'typeorm';
 import {OrderEntity} from '../orders/order.entity.ts';
 
-export type ChargeState = 'processing' | 'refused' | 'captured' | 'refunding' | 'refunded';
+type ChargeState = 'processing' | 'refused' | 'captured' | 'refunding' | 'refunded';
 
 /** One attempt to take an order's total from a card. Only a refusal makes room for another. */
 @Entity('charges')
