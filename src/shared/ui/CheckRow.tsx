@@ -15,6 +15,8 @@ type CheckRowProps = {
   error?: string;
 };
 
+const BOX = 24;
+
 export const CheckRow = ({label, checked, onChange, error}: CheckRowProps): ReactNode => {
   const styles = useStyles();
   return (
@@ -30,7 +32,9 @@ export const CheckRow = ({label, checked, onChange, error}: CheckRowProps): Reac
         </View>
         <AppText style={styles.label}>{label}</AppText>
       </Touchable>
-      <FieldMessage error={error} />
+      <View style={styles.underLabel}>
+        <FieldMessage error={error} />
+      </View>
     </View>
   );
 };
@@ -44,8 +48,8 @@ const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: space.xs,
   },
   box: {
-    width: 24,
-    height: 24,
+    width: BOX,
+    height: BOX,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
@@ -55,4 +59,5 @@ const useStyles = createStyles(({colors}) => ({
   checked: {borderColor: colors.selected, backgroundColor: colors.selected},
   invalid: {borderColor: colors.error},
   label: {flex: 1},
+  underLabel: {paddingLeft: BOX + space.gutter},
 }));

@@ -66,6 +66,7 @@ const useStyles = createStyles(({isLargeText}) => ({
     borderRadius: radius.control,
   },
   message: {
+    minWidth: 0,
     minHeight: size.target,
     flexGrow: 1,
     flexShrink: 1,
@@ -75,5 +76,5 @@ const useStyles = createStyles(({isLargeText}) => ({
     gap: 10,
     paddingVertical: 10,
   },
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 }));
