@@ -1,5 +1,14 @@
-import {expireDuring, field, fill, fillAddress, press, signInWith} from './support/accountForms.ts';
-import {expect, NATIONAL_ADDRESS, test} from './support/fixtures.ts';
+import {
+  expireDuring,
+  field,
+  fill,
+  fillAddress,
+  fillProfile,
+  press,
+  signInWith,
+  signUp,
+} from './support/accountForms.ts';
+import {expect, line, NATIONAL_ADDRESS, test, uniqueEmail} from './support/fixtures.ts';
 
 const openAddresses = async (app, customer) => {
   await app.open({as: customer});
@@ -114,4 +123,35 @@ test('a list that fails to load offers Retry, and never looks empty', async ({ap
   await page.unroute(`${shop.url}/addresses`);
   await press(page, 'Retry');
   await expect(card(page, 'Casa')).toBeVisible();
+});
+
+test("a guest's postcode starts their first address, after signing up", async ({app, page}) => {
+  await app.open();
+  await app.button('Where should we deliver?').click();
+  await fill(page, {Postcode: '44100'});
+  await press(page, 'Use this postcode');
+  await app.button('44100').click();
+  await press(page, 'Sign in to use your addresses');
+  await signUp(page, uniqueEmail());
+  await fillProfile(page);
+
+  await app.button('44100').click();
+  await press(page, 'Add an address');
+  await expect(field(page, 'Postcode')).toHaveValue('44100');
+  await expect(field(page, 'State')).toHaveValue('Jalisco');
+  await expect(field(page, 'Mobile')).toHaveValue('55 1234 5678');
+
+  // Nothing was typed, so there is nothing to ask about.
+  await press(page, 'Back');
+  await expect(app.tab('Home')).toBeVisible();
+});
+
+test("an address added from the cart becomes the cart's destination", async ({app, page, shop}) => {
+  await app.open({as: await shop.customer({cart: [line(await shop.product())]})});
+  await app.tab('Cart').click();
+  await press(page, 'Change');
+  await press(page, 'Add an address');
+  await page.getByRole('radio', {name: 'Work'}).click();
+  await fillAddress(page, {Postcode: '22000'});
+  await expect(app.text('National shipping to Work, 22000')).toBeVisible();
 });

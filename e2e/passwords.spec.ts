@@ -1,6 +1,6 @@
-import {field, fill, NEW_PASSWORD, openSignIn, press} from './support/accountForms.ts';
+import {field, fill, fillProfile, NEW_PASSWORD, openSignIn, press} from './support/accountForms.ts';
 import {expect, test, uniqueEmail} from './support/fixtures.ts';
-import {mailedCode} from './support/outbox.ts';
+import {mailedCode, resetPassword} from './support/outbox.ts';
 
 const expectOnlyNewPasswordWorks = async (shop, {email, password, raw: otherPhone}) => {
   const tryPassword = async password =>
@@ -61,4 +61,22 @@ test('changing the password keeps this session and ends the others', async ({app
   await press(page, 'Delete Casa');
   await press(page, 'Delete address');
   await expect(app.heading('No addresses yet')).toBeVisible();
+});
+
+test('whatever asked for sign-in carries on after a reset and the profile form', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const {email} = await shop.customer({name: null});
+  await app.open();
+  const heart = page.getByRole('checkbox', {name: /^Favourite:/}).first();
+  const name = await heart.getAttribute('aria-label');
+  await heart.click();
+  await expect(app.text('to keep favourites')).toBeVisible();
+  await fill(page, {'E-mail': email});
+  await press(page, 'Forgot your password?');
+  await resetPassword(page, shop, email);
+  await fillProfile(page);
+  await expect(page.getByRole('checkbox', {name, exact: true}).first()).toBeChecked();
 });

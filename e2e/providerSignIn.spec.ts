@@ -1,6 +1,6 @@
-import {field, fill, NEW_PASSWORD, openSignIn, press} from './support/accountForms.ts';
+import {field, fill, openSignIn, press} from './support/accountForms.ts';
 import {expect, test, uniqueEmail} from './support/fixtures.ts';
-import {mailedCode} from './support/outbox.ts';
+import {resetPassword} from './support/outbox.ts';
 
 const continueWith = async (page, provider, {email, verified = true}) => {
   await press(page, `Continue with ${provider}`);
@@ -48,9 +48,7 @@ test('a password set without proof stops working, and a new one is offered', asy
   expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
 
   await press(page, 'Set a new password');
-  await press(page, 'Send code');
-  await fill(page, {Code: await mailedCode(shop, email), 'New password': NEW_PASSWORD});
-  await press(page, 'Save password');
+  await resetPassword(page, shop, email);
   await expect(app.button('Change password')).toBeVisible();
 });
 
