@@ -13,7 +13,8 @@ const changeSchema = z.object({
 
 /** A clock that can be moved, and keeps running from wherever it is put. */
 export const createDevClock = (
-  startAt?: string,
+  startAt: string | undefined,
+  onMoved: (ms: number) => Promise<void>,
 ): Clock & {routes: (fastify: FastifyInstance) => void} => {
   let offset = startAt ? Date.parse(startAt) - Date.now() : 0;
   const now = (): number => Date.now() + offset;
@@ -22,8 +23,10 @@ export const createDevClock = (
     routes: fastify =>
       fastify.post('/dev/clock', async request => {
         const change = parseInput(changeSchema, request.body ?? {});
+        const before = offset;
         if (change.now) offset = Date.parse(change.now) - Date.now();
         else offset = change.advanceMs === undefined ? 0 : offset + change.advanceMs;
+        await onMoved(offset - before);
         return {now: new Date(now()).toISOString()};
       }),
   };

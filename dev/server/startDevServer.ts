@@ -9,6 +9,7 @@ import {consultationSite} from './consultationSite.ts';
 import {createDatabaseIfMissing} from './databases.ts';
 import {createDevClock} from './devClock.ts';
 import {readDevConfig} from './devConfig.ts';
+import {hastenJobs} from './hastenJobs.ts';
 import {createIdentityIssuer} from './identityIssuer.ts';
 import {createOutbox} from './outbox.ts';
 import {createPaymentStandIn} from './payments/index.ts';
@@ -21,7 +22,9 @@ export const startDevServer = async (overrides: Environment = {}): Promise<DevSe
   const config = readDevConfig(overrides);
   await createDatabaseIfMissing(config.databaseUrl);
 
-  const clock = createDevClock(overrides.DEV_NOW ?? process.env.DEV_NOW);
+  const clock = createDevClock(overrides.DEV_NOW ?? process.env.DEV_NOW, (ms): Promise<void> =>
+    hastenJobs(app.get(Database).pool, ms),
+  );
   const payments = await createPaymentStandIn(config.databaseUrl).catch(error => {
     throw withConnectionAdvice(error, config.databaseUrl);
   });

@@ -5,7 +5,7 @@ import {ORDER_STATUSES, type OrderStatus} from '../orders/flow.ts';
 import {ON_DELIVERY_METHODS, PAYMENT_METHODS} from '../orders/payment.ts';
 import {addressSchema} from './addresses.ts';
 import {pricedLineSchema, type Quote, quoteBodySchema, totalsSchema} from './cart.ts';
-import {pageQuerySchema, pageSchema} from './common.ts';
+import {idempotencyKeySchema, pageQuerySchema, pageSchema} from './common.ts';
 import {centsField, idField, instantField, priceField, requiredText} from './fields.ts';
 import {productSchema} from './products.ts';
 
@@ -67,6 +67,9 @@ export const orderPageSchema = pageSchema(orderSchema);
 
 export const ordersQuerySchema = pageQuerySchema.extend({
   open: z.stringbool().optional().describe('Neither delivered nor cancelled'),
+  idempotencyKey: idempotencyKeySchema
+    .optional()
+    .describe('The order that this key placed, if any'),
 });
 export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
 

@@ -12,10 +12,11 @@ import {
   readOrder,
 } from './orderRecord.ts';
 
-const OWN = 'FROM orders WHERE user_id = $1 AND status = ANY ($2)';
+const OWN = `FROM orders
+  WHERE user_id = $1 AND status = ANY ($2) AND idempotency_key = coalesce($3, idempotency_key)`;
 const COUNT = statement<{total: number}>(`SELECT count(*) AS total ${OWN}`);
 const PAGE = statement<OrderRow>(`
-  ${orderRowsSql({orders: `(SELECT * ${OWN} ORDER BY serial DESC OFFSET $3 LIMIT ${PAGE_SIZE})`})}
+  ${orderRowsSql({orders: `(SELECT * ${OWN} ORDER BY serial DESC OFFSET $4 LIMIT ${PAGE_SIZE})`})}
   ORDER BY o.serial DESC`);
 
 /** A customer's own orders. */
@@ -27,13 +28,13 @@ export class OrdersService {
   ) {}
 
   async list(userId: string, query: OrdersQuery): Promise<Page<OrderRecord>> {
-    const {page, open} = query;
+    const {page, open, idempotencyKey} = query;
     const statuses = ORDER_STATUSES.filter(
       status => open === undefined || isOpenStatus(status) === open,
     );
     const [items, [count]] = await Promise.all([
-      queryOrders(this.database, PAGE, [userId, statuses, (page - 1) * PAGE_SIZE]),
-      this.database.query(COUNT, [userId, statuses]),
+      queryOrders(this.database, PAGE, [userId, statuses, idempotencyKey, (page - 1) * PAGE_SIZE]),
+      this.database.query(COUNT, [userId, statuses, idempotencyKey]),
     ]);
     const overdue = items.filter(order => this.flow.isOverdue(order));
     for (const order of overdue) await this.flow.expire(order);

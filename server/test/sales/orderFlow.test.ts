@@ -104,6 +104,15 @@ describe("a customer's orders", () => {
     expect((await ok(shopper.get('/orders', {open: true}))).total).toBe(20);
   });
 
+  it('can be looked up by the key that placed them', async () => {
+    const [shopper, other] = [await shop.shopper(), await shop.shopper()];
+    const order = await ok(shopper.send(await shopper.draft([line(await shop.product())]), 'key'));
+    const find = async (client, idempotencyKey) =>
+      (await ok(client.get('/orders', {idempotencyKey}))).items;
+    expect(await find(shopper, 'key')).toEqual([order]);
+    expect([await find(shopper, 'unused'), await find(other, 'key')]).toEqual([[], []]);
+  });
+
   it('are missing to everyone else', async () => {
     const order = await (await shop.shopper()).order([line(await shop.product())]);
     const other = await shop.shopper();

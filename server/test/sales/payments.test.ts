@@ -87,7 +87,7 @@ describe('a processor that does not answer', () => {
     for (const reply of [member.pay(order), act('payment-method', CASH), act('abandon-payment')]) {
       expect(await reply).toMatchObject(refusal(409, 'payment_in_progress'));
     }
-    shop.clock.advance(MINUTE_MS);
+    await shop.pass(MINUTE_MS);
     await expect.poll(current).toMatchObject({status: 'confirmed', paymentState: 'paid'});
     expect((await shop.money(order)).taken).toEqual([TOTAL]);
   });
@@ -96,7 +96,7 @@ describe('a processor that does not answer', () => {
     const {member, order, current} = await cardOrder();
     shop.processor.charge.mockRejectedValueOnce(NO_ANSWER);
     await ok(member.pay(order));
-    shop.clock.advance(MINUTE_MS);
+    await shop.pass(MINUTE_MS);
     await expect.poll(current).toMatchObject({status: 'confirmed'});
     const [first, second] = shop.processor.charge.mock.calls;
     expect(second).toEqual(first);
@@ -106,11 +106,11 @@ describe('a processor that does not answer', () => {
     const {member, order, current} = await cardOrder();
     shop.processor.findCharge.mockRejectedValue(NO_ANSWER);
     await ok(member.pay(order, 'tok_lost_reply'));
-    shop.clock.advance(PAYMENT_WINDOW_MS);
+    await shop.pass(PAYMENT_WINDOW_MS);
     await expect.poll(() => shop.processor.findCharge).toHaveBeenCalled();
     expect((await current()).status).toBe('pending');
     shop.processor.findCharge.mockReset();
-    shop.clock.advance(MINUTE_MS);
+    await shop.pass(MINUTE_MS);
     await expect.poll(current).toMatchObject({status: 'confirmed'});
   });
 
@@ -119,7 +119,7 @@ describe('a processor that does not answer', () => {
     shop.processor.charge.mockRejectedValueOnce(NO_ANSWER);
     await ok(member.pay(order));
     await ok(member.cancel(order));
-    shop.clock.advance(PAYMENT_WINDOW_MS);
+    await shop.pass(PAYMENT_WINDOW_MS);
     await expect.poll(current).toMatchObject({status: 'cancelled', paymentState: 'unpaid'});
     expect(shop.processor.charge).toHaveBeenCalledOnce();
   });
@@ -129,16 +129,16 @@ describe('an order still unpaid after 30 minutes', () => {
   it('is cancelled with nobody looking at it', async () => {
     const {member, order, taken, current} = await cardOrder();
     await ok(member.pay(order, 'tok_refused'));
-    shop.clock.advance(PAYMENT_WINDOW_MS);
+    await shop.pass(PAYMENT_WINDOW_MS);
     await expect.poll(taken).toEqual(ALL_RETURNED);
     expect(await current()).toMatchObject({status: 'cancelled', cancelReason: 'unpaid'});
   });
 
   it('stops being payable on the instant', async () => {
     const {member, order, taken, current} = await cardOrder();
-    shop.clock.advance(PAYMENT_WINDOW_MS - 1);
+    await shop.pass(PAYMENT_WINDOW_MS - 1);
     expect((await current()).status).toBe('pending');
-    shop.clock.advance(1);
+    await shop.pass(1);
     expect(await member.pay(order)).toMatchObject(refusal(409, 'order_changed'));
     expect(await taken()).toEqual(ALL_RETURNED);
     expect(shop.processor.charge).not.toHaveBeenCalled();
@@ -173,7 +173,7 @@ describe('refunds', () => {
     await ok(member.pay(order));
     await ok(member.cancel(order));
     const stuck = async () => {
-      shop.clock.advance(MINUTE_MS);
+      await shop.pass(MINUTE_MS);
       return (await ok(shop.operator.get('/admin/orders', {stuckRefund: true}))).items;
     };
     await expect.poll(stuck).toMatchObject([{id: order.id, refund: {isStuck: true}}]);

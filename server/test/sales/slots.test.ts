@@ -52,10 +52,10 @@ describe('a hold', () => {
   it('keeps a place for exactly 10 minutes, and is then cleared away', async () => {
     const [slot, holder, rival] = [await shop.slot(1), await shop.shopper(), await shop.shopper()];
     const hold = await ok(holder.book(slot));
-    shop.clock.advance(SLOT_HOLD_MS - 1);
+    await shop.pass(SLOT_HOLD_MS - 1);
     expect((await holder.slots()).hold).toEqual(hold);
     expect(await rival.book(slot)).toMatchObject(UNAVAILABLE);
-    shop.clock.advance(1);
+    await shop.pass(1);
     expect((await holder.slots()).hold).toBeNull();
     await ok(rival.book(slot));
     expect(await holder.tryOrder([line(await shop.product())], {slotId: slot.id})).toMatchObject(
@@ -80,7 +80,7 @@ describe('a hold', () => {
     const [holder, late] = [await shop.shopper(), await shop.shopper()];
     const [slot] = (await holder.slots()).items;
     await ok(holder.book(slot));
-    shop.clock.advance(5 * MINUTE_MS);
+    await shop.pass(5 * MINUTE_MS);
     expect(await late.book(slot)).toMatchObject(UNAVAILABLE);
     expect(await holder.order([line(await shop.product())], {slotId: slot.id})).toMatchObject({
       mode: 'scheduled',
@@ -94,7 +94,7 @@ describe('a hold', () => {
   it('is not made longer by booking its slot again', async () => {
     const [slot, shopper] = [await shop.slot(1), await shop.shopper()];
     const hold = await ok(shopper.book(slot));
-    shop.clock.advance(5 * MINUTE_MS);
+    await shop.pass(5 * MINUTE_MS);
     expect(await ok(shopper.book(slot))).toEqual(hold);
   });
 });

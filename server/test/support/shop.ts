@@ -1,6 +1,7 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {nextStep} from '@patli/domain';
 import {afterAll, beforeAll, beforeEach, expect, vi} from 'vitest';
+import {hastenJobs} from '../../../dev/server/hastenJobs.ts';
 import {openLedger} from '../../../dev/server/payments/ledger.ts';
 import {createProcessor} from '../../../dev/server/payments/processor.ts';
 import {addBranch, addProduct, addRewardRule, addZone, setStock} from './catalogue.ts';
@@ -81,6 +82,12 @@ export const useShop = (adapters = {}) => {
     processor,
     standIn,
     push,
+
+    /** Moves the clock on, and waiting jobs with it. */
+    pass: ms => {
+      server.clock.advance(ms);
+      return hastenJobs(server.database.pool, ms);
+    },
 
     product: async ({qty = 100, ...fields} = {}) => {
       const product = await addProduct(server, fields);
