@@ -8,6 +8,7 @@ import {useTheme} from '../shared/theme/ThemeProvider';
 import {OfflineFrame} from '../widgets/status/OfflineFrame';
 import {ToastHost} from '../widgets/toasts/ToastHost';
 import {BackgroundWork} from './BackgroundWork';
+import {OrderWork} from './OrderWork';
 import {NO_HEADER, SCREEN_NAMES, Stack, stackScreen} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -40,6 +41,7 @@ export const RootNavigator = (): ReactNode => {
       </BottomSheetModalProvider>
       <ToastHost />
       <BackgroundWork />
+      <OrderWork />
     </NavigationContainer>
   );
 };

@@ -6,6 +6,7 @@ import {api, getSessionToken, setSessionToken} from '../api/http/client';
 import {queryClient} from '../api/http/queryClient';
 import {forgetQueries} from '../api/http/savedQueries';
 import {navigationRef, restartAt} from '../navigation/navigationRef';
+import {SIGN_IN_ROUTES} from '../navigation/params/account';
 import {store} from '../redux/store';
 import {flushStore} from '../redux/storePersistence';
 import {selectAccountId, selectUser, sessionExpired, signedIn, signedOut} from './sessionSlice';
@@ -47,7 +48,10 @@ export const restoreSession = async ({secureStorage}: Device): Promise<void> => 
 
 export const startSession = async (device: Device, {token, user}: Session): Promise<void> => {
   const previousId = selectAccountId(store.getState());
-  if (previousId !== null && previousId !== user.id) await forgetAccount(device);
+  if (previousId !== null && previousId !== user.id) {
+    await forgetAccount(device);
+    restartAt('Home', SIGN_IN_ROUTES);
+  }
   await device.secureStorage.writeToken(token);
   setSessionToken(token);
   store.dispatch(signedIn({user, wasGuest: previousId !== user.id}));
@@ -62,6 +66,6 @@ export const expireSession = ({secureStorage}: Device): void => {
 };
 
 export const signOut = async (device: Device): Promise<void> => {
-  restartAt('Account');
   await forgetAccount(device);
+  restartAt('Account');
 };

@@ -1,6 +1,5 @@
 import type {User} from '@patli/domain/api';
-import {CommonActions} from '@react-navigation/native';
-import {navigationRef} from '../navigation/navigationRef';
+import {isOpen, navigationRef, replaceScreens} from '../navigation/navigationRef';
 import {SIGN_IN_ROUTES, type SignInReason} from '../navigation/params/account';
 import {store} from '../redux/store';
 import {selectUser} from './sessionSlice';
@@ -8,9 +7,6 @@ import {selectUser} from './sessionSlice';
 let waiting: (() => void) | undefined;
 
 const hasProfile = (user: User | null): boolean => Boolean(user?.name && user.phone);
-
-const isSignInRoute = ({name}: {name: string}): boolean =>
-  SIGN_IN_ROUTES.some(route => route === name);
 
 /** Runs `action` now, or after sign-in and the profile form. Backing out of those drops it. */
 export const requireSignIn = (action?: () => void, reason?: SignInReason): void => {
@@ -23,19 +19,15 @@ export const requireSignIn = (action?: () => void, reason?: SignInReason): void 
 
 /** Leaves the sign-in screens: for the profile form if it is due, or for whatever asked. */
 export const continueAfterSignIn = (): void => {
-  const state = navigationRef.getRootState();
-  if (!state) return;
-  const isDone = hasProfile(selectUser(store.getState()));
-  const routes = [
-    ...state.routes.filter(route => !isSignInRoute(route)),
-    ...(isDone ? [] : [{name: 'Profile', params: {completing: true}}]),
-  ];
-  const action = isDone ? waiting : undefined;
-  if (isDone) waiting = undefined;
-  navigationRef.dispatch(CommonActions.reset({...state, routes, index: routes.length - 1}));
+  if (!hasProfile(selectUser(store.getState()))) {
+    return replaceScreens(SIGN_IN_ROUTES, [{name: 'Profile', params: {completing: true}}]);
+  }
+  const action = waiting;
+  waiting = undefined;
+  replaceScreens(SIGN_IN_ROUTES, []);
   action?.();
 };
 
 export const dropAbandonedSignIn = (): void => {
-  if (!navigationRef.getRootState()?.routes.some(isSignInRoute)) waiting = undefined;
+  if (!isOpen(SIGN_IN_ROUTES)) waiting = undefined;
 };

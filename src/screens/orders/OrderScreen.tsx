@@ -1,9 +1,58 @@
+import Headset from 'lucide-react-native/icons/headset';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useOrder} from '../../features/api/ordersApi';
+import type {ScreenProps} from '../../features/navigation/routes';
+import {useIsSignedIn} from '../../features/session/useUser';
+import {HeroHeader} from '../../shared/ui/HeroHeader';
+import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
-import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+import {ScreenScroll} from '../../shared/ui/ScreenScroll';
+import {StatusBarShade, useScrollTracking} from '../../shared/ui/StatusBarShade';
+import {CancelOrder} from '../../widgets/orders/CancelOrder';
+import {OrderCardsSkeleton} from '../../widgets/orders/OrderCardsSkeleton';
+import {OrderDetails} from '../../widgets/orders/OrderDetails';
+import {OrderFooter} from '../../widgets/orders/OrderFooter';
+import {OrderHeadline} from '../../widgets/orders/OrderHeadline';
+import {SignedOutState} from '../../widgets/status/FailureState';
+import {QueryState} from '../../widgets/status/QueryState';
+import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
-export const OrderScreen = (): ReactNode => (
-  <Screen>
-    <ScreenHeader title="Order" />
-  </Screen>
-);
+export const OrderScreen = ({navigation, route}: ScreenProps<'Order'>): ReactNode => {
+  const {t} = useTranslation('orders');
+  const {orderId} = route.params;
+  const isSignedIn = useIsSignedIn();
+  const query = useOrder(orderId);
+  const {offset, scrollProps} = useScrollTracking();
+  const order = isSignedIn ? query.data : undefined;
+  return (
+    <Screen key={orderId} darkTop>
+      <ScreenScroll
+        {...scrollProps}
+        refreshControl={usePullToRefresh(() => query.refetch({throwOnError: true}))}>
+        <HeroHeader
+          title={order ? t('order', {folio: order.folio}) : t('yourOrder')}
+          trailing={
+            <IconButton
+              glyph={Headset}
+              color="onFill"
+              label={t('help')}
+              onPress={() => navigation.navigate('Help')}
+            />
+          }>
+          {order && <OrderHeadline order={order} />}
+        </HeroHeader>
+        {isSignedIn ? (
+          <QueryState inline query={query} skeleton={<OrderCardsSkeleton />}>
+            {loaded => <OrderDetails order={loaded} />}
+          </QueryState>
+        ) : (
+          <SignedOutState inline />
+        )}
+        {order && <CancelOrder order={order} />}
+      </ScreenScroll>
+      <StatusBarShade offset={offset} />
+      {order && <OrderFooter order={order} />}
+    </Screen>
+  );
+};

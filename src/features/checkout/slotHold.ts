@@ -1,0 +1,57 @@
+import type {Address, SlotHold, SlotsPage} from '@patli/domain/api';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {api} from '../api/http/client';
+import {queryClient} from '../api/http/queryClient';
+import {useDestination} from '../destination/useDestination';
+import {holdChanged} from '../redux/checkoutSlice';
+import {store, useAppSelector} from '../redux/store';
+
+// One after another, so that a slow release cannot undo the next booking.
+const scope = {id: 'slotHold'};
+
+const reloadSlots = (): void => void queryClient.invalidateQueries({queryKey: ['slots']});
+
+export const useSlots = (postcode: string): UseQueryResult<SlotsPage> =>
+  useQuery({
+    queryKey: ['slots', postcode],
+    queryFn: ({signal}) => api.get<SlotsPage>('/slots', {params: {postcode}, signal}),
+    staleTime: 0,
+  });
+
+export const useBookSlot = ({
+  id: addressId,
+  postcode,
+}: Address): UseMutationResult<SlotHold, Error, string> =>
+  useMutation({
+    scope,
+    mutationFn: (slotId: string) => api.post<SlotHold>(`/slots/${slotId}/book`),
+    onSuccess: hold => store.dispatch(holdChanged({...hold, addressId, postcode})),
+    onSettled: reloadSlots,
+  });
+
+/** If the server cannot be told, the hold runs out by itself. */
+export const useReleaseSlot = (): (() => void) =>
+  useMutation({
+    scope,
+    mutationFn: () => api.delete('/slots/hold'),
+    onMutate: () => store.dispatch(holdChanged(null)),
+    onSettled: reloadSlots,
+  }).mutate;
+
+/** A hold is for one address, wherever in the app the shopper picks another. */
+export const useHoldUpkeep = (): void => {
+  const hold = useAppSelector(state => state.checkout.hold);
+  const {address} = useDestination();
+  const release = useReleaseSlot();
+  const isStray =
+    hold && address && (hold.addressId !== address.id || hold.postcode !== address.postcode);
+  useEffect(() => {
+    if (isStray) release();
+  }, [isStray, release]);
+};

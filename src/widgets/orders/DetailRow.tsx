@@ -1,0 +1,47 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {createStyles} from '../../shared/theme/createStyles';
+import {space} from '../../shared/theme/metrics';
+import type {Hue} from '../../shared/theme/palette';
+import {Captioned} from '../../shared/ui/Captioned';
+import {IconBadge} from '../../shared/ui/IconBadge';
+import {type Action, TextButton} from '../../shared/ui/TextButton';
+
+type DetailRowProps = {
+  icon: LucideIcon;
+  hue: Hue;
+  title: string;
+  caption?: string;
+  action?: Action;
+};
+
+export const DetailRow = ({icon, hue, action, ...words}: DetailRowProps): ReactNode => {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      <View style={styles.row}>
+        <IconBadge glyph={icon} hue={hue} size={40} />
+        <Captioned {...words} />
+      </View>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+};
+
+const useStyles = createStyles(({isLargeText}) => ({
+  detail: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    justifyContent: 'flex-end',
+    columnGap: space.gutter,
+  },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? '100%' : 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gutter,
+  },
+}));

@@ -1,0 +1,92 @@
+import type {Order} from '@patli/domain/api';
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormat} from '../../features/localisation/useFormat';
+import {statusLook} from '../../features/orders/orderLooks';
+import {useOrderHeadline} from '../../features/orders/useOrderHeadline';
+import {createStyles} from '../../shared/theme/createStyles';
+import {space} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Badge} from '../../shared/ui/Badge';
+import {Card} from '../../shared/ui/Card';
+import {Icon} from '../../shared/ui/Icon';
+import {Touchable} from '../../shared/ui/Touchable';
+import {ProductPicture} from '../product/ProductPicture';
+
+const PICTURE = 48;
+const PICTURES = 3;
+
+export const OrderCard = memo(({order}: {order: Order}) => {
+  const {t} = useTranslation(['orders', 'common']);
+  const {money} = useFormat();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const {status, headline} = useOrderHeadline(order);
+  const {icon, tone} = statusLook(order);
+  const {lines} = order;
+  const shown = lines.length > PICTURES ? lines.slice(0, PICTURES - 1) : lines;
+  return (
+    <Touchable
+      wide
+      onPress={() => navigation.navigate('Order', {orderId: order.id})}
+      style={styles.place}>
+      <Card>
+        <View style={styles.row}>
+          <View style={styles.lead}>
+            <AppText variant="label">{t('order', {folio: order.folio})}</AppText>
+            <AppText variant="meta" color="secondary">
+              {headline}
+            </AppText>
+          </View>
+          <Badge label={status} tone={tone} icon={icon} />
+        </View>
+        <View style={styles.row}>
+          <View style={[styles.lead, styles.pictures]}>
+            {shown.map(line => (
+              <ProductPicture key={line.productId} product={line} size={PICTURE} />
+            ))}
+            {shown !== lines && (
+              <View aria-hidden style={styles.more}>
+                <AppText weight="semibold" color="secondary" maxFontSizeMultiplier={1.3}>
+                  +{lines.length - shown.length}
+                </AppText>
+              </View>
+            )}
+          </View>
+          <View style={styles.total}>
+            <AppText variant="label" weight="bold">
+              {money(order.totalCents)}
+            </AppText>
+            <AppText variant="meta" color="secondary">
+              {t('common:items', {count: lines.reduce((count, line) => count + line.qty, 0)})}
+            </AppText>
+          </View>
+          <Icon glyph={ChevronRight} color="quiet" size={20} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({colors, isLargeText}) => ({
+  place: {marginTop: space.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  lead: {flexGrow: 1, flexBasis: isLargeText ? '100%' : 0},
+  pictures: {flexDirection: 'row', gap: 6},
+  more: {
+    width: PICTURE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    backgroundColor: colors.field,
+  },
+  total: isLargeText ? {flex: 1} : {alignItems: 'flex-end'},
+}));
