@@ -1,4 +1,5 @@
 import {field, fill, press} from './support/accountForms.ts';
+import {oneMore, openCart} from './support/cartScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
 
 test('a guest is invited to sign in, and still reaches branches and help', async ({app, page}) => {
@@ -89,4 +90,17 @@ test('an account is deleted once it has no open order', async ({app, page, shop}
   await expect(app.button('Sign in or create account')).toBeVisible();
   const {email, password} = customer;
   expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
+});
+
+test('signing out warns of cart edits that have not been sent', async ({app, page, shop}) => {
+  const product = await shop.product();
+  await openCart(app, await shop.customer({cart: [line(product)]}));
+  await expect(app.button(`One more: ${product.name}`)).toBeVisible();
+  await app.goOffline();
+  await oneMore(app, product);
+  await app.tab('Account').click();
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('Signing out now loses them');
+  await app.goOnline();
+  await expect(page.getByRole('dialog')).toContainText('stay in your account');
 });

@@ -1,5 +1,6 @@
 import type {User} from '@patli/domain/api';
 import type {ReactNode} from 'react';
+import {useAppSelector} from '../../features/redux/store';
 import {useUser} from '../../features/session/useUser';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
@@ -10,11 +11,12 @@ type SignedInOnlyProps = {title: string; children: (user: User) => ReactNode};
 /** Takes a whole screen away, with whatever was typed in it, once the session has ended. */
 export const SignedInOnly = ({title, children}: SignedInOnlyProps): ReactNode => {
   const user = useUser();
+  const isExpired = useAppSelector(state => state.session.isExpired);
   if (user) return children(user);
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <SignedOutState />
+      {isExpired && <SignedOutState />}
     </Screen>
   );
 };

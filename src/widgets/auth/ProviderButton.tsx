@@ -5,9 +5,9 @@ import Svg, {Path} from 'react-native-svg';
 import type {Provider} from '../../features/api/accountApi';
 import {radius, size, space} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeProvider';
+import {PROVIDER_BRANDS} from '../../shared/theme/providerBrands';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/Touchable';
-import {PROVIDER_BRANDS} from './providerBrands';
 
 type ProviderButtonProps = {
   provider: Provider;

@@ -9,10 +9,10 @@ import {describeError} from '../../features/localisation/describeError';
 import {useDevice} from '../../shared/native/DeviceContext';
 import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
+import {PROVIDER_BRANDS} from '../../shared/theme/providerBrands';
 import {AppText} from '../../shared/ui/AppText';
 import {FailureNotice} from '../forms/SubmitButton';
 import {ConsentSheet} from './ConsentSheet';
-import {PROVIDER_BRANDS} from './providerBrands';
 import {ProviderButton} from './ProviderButton';
 
 type Identity = {provider: Provider; body: IdentityBody};

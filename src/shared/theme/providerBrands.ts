@@ -1,5 +1,3 @@
-import type {Provider} from '../../features/api/accountApi';
-
 type ButtonLook = {backgroundColor: string; borderColor: string; ink: string};
 
 type Brand = {
@@ -9,8 +7,8 @@ type Brand = {
   logo: {d: string; fill?: string}[];
 };
 
-/** Each company's branding rules fix its logo and these colours, so they are not theme tokens. */
-export const PROVIDER_BRANDS: Record<Provider, Brand> = {
+/** Each company's branding rules fix its logo and its button's colours. */
+export const PROVIDER_BRANDS: Record<'apple' | 'google', Brand> = {
   apple: {
     name: 'Apple',
     light: {backgroundColor: '#000000', borderColor: '#000000', ink: '#FFFFFF'},
