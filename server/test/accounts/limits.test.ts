@@ -1,3 +1,4 @@
+import {io} from 'socket.io-client';
 import {describe, expect, test} from 'vitest';
 import {networkOf} from '../../src/limits/allowance.ts';
 import {createTestServer, useServer} from '../support/server.ts';
@@ -82,6 +83,17 @@ describe('floods behind a trusted proxy', () => {
       200, 200, 429, 429, 429,
     ]);
     expect((await neighbour.get('/me', null, from(1))).status).toBe(200);
+  });
+
+  test('socket handshakes are limited by address too', async () => {
+    const refusalAt = host =>
+      new Promise(resolve => {
+        const options = {transports: ['websocket'], forceNew: true, extraHeaders: from(host)};
+        io(server.url, options).on('connect_error', ({message}) => resolve(message));
+      });
+    const refusals = await Promise.all([4, 4, 4, 4, 4].map(refusalAt));
+    expect(refusals.sort()).toEqual([...Array(4).fill('no_session'), 'too_fast']);
+    expect(await refusalAt(5)).toBe('no_session');
   });
 
   test('the address is the one that the proxy saw, whatever the client claims', async () => {

@@ -3,7 +3,7 @@ import {createDatabase, dropDatabase} from '../../../dev/server/databases.ts';
 import {useServer} from '../support/server.ts';
 import {uniqueDatabaseUrl} from '../support/templateDatabase.ts';
 import {startDatabaseProxy} from './databaseProxy.ts';
-import {lockTable} from './tableLock.ts';
+import {lockTable} from '../support/tableLock.ts';
 
 const databaseUrl = uniqueDatabaseUrl();
 await createDatabase(databaseUrl, inject('templateDatabaseUrl'));
