@@ -49,11 +49,12 @@ test('a workbook with English headers, numbers and booleans loads', async () => 
     ['Price list'],
     [],
     ['SKU', 'Name', 'Category', 'Price', 'Barcode', 'requiresPrescription'],
-    [4410, 'Crema', 'Skin care', 0.1 + 19.89, 7501008497593, true],
+    [4410, 'Crema\nde noche', 'Skin care', 0.1 + 19.89, 7501008497593, true],
   ]);
   expect(await load(file)).toEqual([1, 0, 0]);
   expect((await server.get('/products/barcode/7501008497593')).body).toMatchObject({
     sku: '4410',
+    name: 'Crema de noche',
     priceCents: 1999,
     requiresPrescription: true,
   });

@@ -18,11 +18,15 @@ export type Job = {
 
 /** One kind of import. `plan` only reads; `save` gets the steps that change something. */
 export type Importer<Value> = {
+  /** The tables that `save` fills. */
+  tables: string[];
+  /** What the audit trail keeps of a new record. With none, it notes only the file's counts. */
+  audited: string[];
   plan(bytes: Uint8Array, job: Job): Promise<{steps: Step<Value>[]; ignoredColumns: string[]}>;
   save(tx: Session, steps: Step<Value>[], onProgress: (saved: number) => void): Promise<void>;
 };
 
-export type SheetFormat<Row, Value> = Pick<Importer<Value>, 'save'> & {
+export type SheetFormat<Row, Value> = Omit<Importer<Value>, 'plan'> & {
   columns: Columns<Row>;
   needs: (keyof Row)[][];
   plan(table: Table<Row>, job: Job): Promise<Step<Value>[]>;

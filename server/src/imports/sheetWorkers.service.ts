@@ -17,7 +17,7 @@ export class SheetWorkers implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 15_000,
-    resourceLimits: {maxOldGenerationSizeMb: 320, maxYoungGenerationSizeMb: 12},
+    resourceLimits: {maxOldGenerationSizeMb: 224, maxYoungGenerationSizeMb: 6},
   });
 
   constructor(private readonly config: Config) {}

@@ -1,5 +1,6 @@
 import {barcodeKey, findableWords, splitWords, wordForms} from '@patli/domain';
 import type {ProductRecord} from '@patli/domain/api';
+import {LRUCache} from 'lru-cache';
 
 /**
  * A product's tsvector holds its words, and marked lexemes that say more about it. A GIN index
@@ -26,12 +27,22 @@ export const LAST_PRICE_BAND = 55;
 const priceBand = (priceCents: number): number =>
   Math.max(0, Math.min(Math.floor(8 * Math.log(priceCents / 1000)), LAST_PRICE_BAND));
 
-export const phraseLexeme = (kind: 'wholeName' | 'brand' | 'tag', text: string): string =>
-  MARK[kind] + splitWords(text).join('_');
+/** Brands, presentations and tags repeat across thousands of rows of an import. */
+const remembered = (split: (text: string) => string[]): ((text: string) => string[]) => {
+  const cache = new LRUCache<string, string[]>({max: 4000, memoMethod: split});
+  return text => cache.memo(text);
+};
+const wordsIn = remembered(splitWords);
+const findableIn = remembered(findableWords);
 
-const wordsOf = (texts: (string | null)[]): string[] => [
-  ...new Set(texts.flatMap(text => (text ? findableWords(text) : []))),
-];
+export const phraseLexeme = (kind: 'wholeName' | 'brand' | 'tag', text: string): string =>
+  MARK[kind] + wordsIn(text).join('_');
+
+const wordsOf = (texts: (string | null)[]): string[] => {
+  const words = new Set<string>();
+  for (const text of texts) for (const word of findableIn(text ?? '')) words.add(word);
+  return [...words];
+};
 
 const titleOf = (product: ProductRecord): (string | null)[] => [
   product.name,
@@ -51,7 +62,7 @@ export const productWords = (product: ProductRecord): string[] =>
 export const productLexemes = (product: ProductRecord): string[] => [
   ...productWords(product),
   ...wordsOf(titleOf(product)).map(word => MARK.inTitle + word),
-  ...splitWords(product.name)
+  ...wordsIn(product.name)
     .slice(0, 1)
     .map(word => MARK.startsName + word),
   ...product.barcode.map(code => MARK.barcode + barcodeKey(code)),
@@ -68,7 +79,7 @@ export const formulaOf = ({activeIngredient, strength, form}: ProductRecord): st
   activeIngredient && strength && form
     ? [activeIngredient, strength, form]
         .map(text =>
-          splitWords(text)
+          wordsIn(text)
             .map(word => wordForms(word).sort()[0])
             .join(' '),
         )

@@ -22,8 +22,11 @@ type Sheet<Value> = Importer<Value> & {
   export(session: Session, query: ExportQuery, now: number): Promise<Uint8Array>;
 };
 
+/** An export is never longer than an import takes. A workbook is built in memory, so it is shorter. */
+const PART_ROWS = {csv: MAX_SHEET_ROWS, xlsx: 10_000};
+
 const sheet = <Row, Value>(format: SheetFormat<Row, Value>): Sheet<Value> => ({
-  save: format.save,
+  ...format,
   template: query => writeTable(format.columns, [], query),
 
   async plan(bytes, job) {
@@ -32,19 +35,19 @@ const sheet = <Row, Value>(format: SheetFormat<Row, Value>): Sheet<Value> => ({
     return {steps: await format.plan(table, job), ignoredColumns: table.ignoredColumns};
   },
 
-  // No file is longer than an import takes, so that every export can be loaded again.
   async export(session, query, now) {
     const [{text}, values] = format.exported(query, now);
     const [size] = await session.query(
       statement<{rows: number}>(`SELECT count(*) AS rows FROM (${text}) every`),
       values,
     );
-    const parts = Math.ceil(size!.rows / MAX_SHEET_ROWS);
+    const partRows = PART_ROWS[query.format];
+    const parts = Math.ceil(size!.rows / partRows);
     if (parts > 1 && !query.part) {
       const message = `This export has ${parts} parts. Ask for each with part=1 to part=${parts}`;
       throw new ApiError({status: 422, code: 'export_in_parts', message}, {parts});
     }
-    const cut = `LIMIT ${MAX_SHEET_ROWS} OFFSET ${((query.part ?? 1) - 1) * MAX_SHEET_ROWS}`;
+    const cut = `LIMIT ${partRows} OFFSET ${((query.part ?? 1) - 1) * partRows}`;
     return writeTable(
       format.columns,
       await session.query(statement<Row>(`${text} ${cut}`), values),

@@ -68,6 +68,8 @@ export const offersSheet: SheetFormat<OfferRow, OfferRecord> = {
     ),
   },
   needs: [['sku', 'barcode'], ['offerPriceCents'], ['startsAt'], ['endsAt']],
+  tables: ['offers'],
+  audited: ['productId', 'offerPriceCents', 'startsAt', 'endsAt', 'membersOnly'],
   exported: (_query, now) => [EXPORT, [new Date(now)]],
   save: (tx, steps) =>
     saveOffers(

@@ -49,6 +49,9 @@ const readAreas = (bytes: Uint8Array, faults: FaultList): Map<string, Area> => {
 };
 
 export const postcodesImporter: Importer<PostcodeInfo> = {
+  tables: ['postcodes'],
+  audited: [],
+
   async plan(bytes, {tx, faults}) {
     const areas = readAreas(bytes, faults);
     const current = new Map((await tx.query(CURRENT)).map(info => [info.postcode, info]));

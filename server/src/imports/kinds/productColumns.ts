@@ -1,6 +1,13 @@
 import type {Category} from '@patli/domain';
 import {type ProductRecord, productRecordSchema} from '@patli/domain/api';
-import {choiceCell, listCell, pesosCell, textCell, yesNoCell} from '../sheets/cellTypes.ts';
+import {
+  choiceCell,
+  listCell,
+  paragraphsCell,
+  pesosCell,
+  textCell,
+  yesNoCell,
+} from '../sheets/cellTypes.ts';
 import {column, type Columns} from '../sheets/column.ts';
 import {barcodeColumn, nameColumn, skuColumn} from './codeColumns.ts';
 
@@ -42,7 +49,7 @@ export const PRODUCT_COLUMNS: Columns<ProductRow> = {
   isGeneric: column(['genérico', 'generic', 'es genérico', 'is generic'], yesNoCell),
   expressOnly: column(['solo exprés', 'express only', 'solo express'], yesNoCell),
   active: column(['activo', 'active'], yesNoCell),
-  description: column(['descripción', 'description'], textCell(shape.description)),
+  description: column(['descripción', 'description'], paragraphsCell(shape.description)),
   tags: column(['etiquetas', 'tags'], listCell(shape.tags)),
   imageUrls: column(
     ['imágenes', 'images', 'imagen', 'image', 'image urls'],

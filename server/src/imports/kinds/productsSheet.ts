@@ -57,6 +57,8 @@ const revised = (before: ProductRecord, fields: Partial<ProductRow>): ProductRec
 export const productsSheet: SheetFormat<ProductRow, ProductRecord> = {
   columns: PRODUCT_COLUMNS,
   needs: [['sku']],
+  tables: ['products', 'barcodes', 'search_words'],
+  audited: ['sku', 'name', 'priceCents'],
   exported: () => [EXPORT, []],
   save: saveProducts,
 

@@ -40,6 +40,8 @@ export const stockSheet: SheetFormat<StockRow, StockCount> = {
     ),
   },
   needs: [['sku', 'barcode'], ['qty']],
+  tables: ['stock'],
+  audited: ['qty'],
   exported: ({branchId}) => [EXPORT, [branchId]],
 
   async plan(table, {tx, faults, options}) {

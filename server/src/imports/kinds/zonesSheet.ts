@@ -47,6 +47,8 @@ export const zonesSheet: SheetFormat<ZoneRow, AdminZone> = {
     branch: branchColumn,
   },
   needs: [['postcode'], ['zoneType', 'branch']],
+  tables: ['zones'],
+  audited: ['postcode', 'zoneType', 'branchId'],
   exported: () => [EXPORT, []],
 
   async plan(table, {tx, faults}) {

@@ -1,4 +1,4 @@
-import {type CalendarDate, parsePesos} from '@patli/domain';
+import {type CalendarDate, foldText, parsePesos, shiftDate} from '@patli/domain';
 import {dateField, priceField, stockCountSchema} from '@patli/domain/api';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
@@ -18,10 +18,18 @@ export const within = <Value>(schema: z.ZodType<Value>, value: unknown): Value =
   return result.data;
 };
 
-export const textCell = <Text extends string | null>(schema: z.ZodType<Text>): CellType<Text> => ({
+export const paragraphsCell = <Text extends string | null>(
+  schema: z.ZodType<Text>,
+): CellType<Text> => ({
   read: text => within(schema, text === EMPTY ? '' : text),
   write: text => text,
 });
+
+/** People break long names inside a cell, which must not reach a product's card. */
+export const textCell: typeof paragraphsCell = schema => {
+  const {read, write} = paragraphsCell(schema);
+  return {read: (text, cell) => read(text.replace(/ ?[\t\n]\s*/g, ' '), cell), write};
+};
 
 /** Bars separate the items when there are any, so that an item may hold a comma. */
 export const listCell = (schema: z.ZodType<string[]>): CellType<string[]> => ({
@@ -35,12 +43,13 @@ export const listCell = (schema: z.ZodType<string[]>): CellType<string[]> => ({
   write: items => items.join(' | ') + (items.length === 1 && /[,;\n]/.test(items[0]!) ? ' |' : ''),
 });
 
+/** Spreadsheets save 19.99 as 19.989999999999998 or 1.999E+01. */
+const plainDecimal = (text: string): string =>
+  /^\d+(\.\d{4,}|(\.\d+)?E[+-]\d+)$/i.test(text) ? String(Number(Number(text).toFixed(8))) : text;
+
 export const pesosCell: CellType<number> = {
   read: text => {
-    // Spreadsheets keep 19.99 as 19.989999999999998.
-    const cents = parsePesos(
-      /^\d+\.\d{4,}$/.test(text) ? String(Number(Number(text).toFixed(8))) : text,
-    );
+    const cents = parsePesos(plainDecimal(text));
     if (!cents) throw refusal('bad_price');
     return within(priceField, cents);
   },
@@ -49,7 +58,7 @@ export const pesosCell: CellType<number> = {
 
 export const quantityCell: CellType<number> = {
   read: text => {
-    const digits = /^(\d+|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:[.,]00?)?$/.exec(text)?.[1];
+    const digits = /^(\d+|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:[.,]00?)?$/.exec(plainDecimal(text))?.[1];
     if (!digits) throw refusal('bad_quantity');
     return within(stockCountSchema.shape.qty, Number(digits.replace(/\D/g, '')));
   },
@@ -61,7 +70,7 @@ const NO = ['no', 'n', 'false', 'falso', '0'];
 
 export const yesNoCell: CellType<boolean> = {
   read: text => {
-    const word = nameKey(text);
+    const word = foldText(text).replace(/\.$/, '');
     if (!YES.includes(word) && !NO.includes(word)) throw refusal('bad_yes_no');
     return YES.includes(word);
   },
@@ -90,10 +99,13 @@ export const choiceCell = <Choice extends string>(
 };
 
 const DATE_PATTERNS = ['d M yy', 'd M yyyy', 'yyyy M d', 'd MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
+/** A date that lost its format shows as the number of days since this one. */
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d(:\d\d)?( ?[ap]\.? ?m\.?)?$|T00:00:00(\.0+)?Z$/i;
 
 export const dateCell: CellType<CalendarDate> = {
   read: text => {
+    if (/^[4-6]\d{4}$/.test(text)) return shiftDate(SPREADSHEET_DAY_ZERO, Number(text));
     const words = text
       .slice(0, 60)
       .replace(TIME_OF_DAY, '')

@@ -27,7 +27,7 @@ const textOf = (cell: Cell | undefined): string =>
     .replace(/^="([^"]*)"$/, '$1');
 
 // What is left of an accent after some program read the text in the wrong encoding.
-const GARBLED = /\ufffd|\0|Ã[\u0080-\u00bf‘“‰š]/;
+const GARBLED = /\ufffd|[^\P{Cc}\t\n]|Ã[\u0080-\u00bf‘“‰š]/u;
 
 const readCell = (column: Column<unknown>, text: string, cell: Cell): unknown => {
   if (GARBLED.test(text)) throw refusal('garbled_text');

@@ -60,6 +60,6 @@ export const exportQuerySchema = templateQuerySchema.extend({
     .min(1)
     .max(1000)
     .optional()
-    .describe(`Required above ${MAX_SHEET_ROWS} rows`),
+    .describe('Required when the rows fill several files'),
 });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
