@@ -4,6 +4,7 @@ import {createAdapter} from '@socket.io/postgres-adapter';
 import {Pool, type PoolClient} from 'pg';
 import type {Server, ServerOptions} from 'socket.io';
 import type {Config} from '../config.ts';
+import {limitHandshakes} from '../limits/handshakeLimit.ts';
 
 // Clients send nothing but their token.
 const MAX_MESSAGE_BYTES = 4096;
@@ -43,13 +44,14 @@ export class SocketAdapter extends IoAdapter {
   }
 
   override createIOServer(port: number, options: ServerOptions): Server {
-    return super.createIOServer(port, {
+    const server = super.createIOServer(port, {
       ...options,
       adapter: createAdapter(this.pool, {errorHandler: warn}),
       cors: {origin: this.config.corsOrigins},
       maxHttpBufferSize: MAX_MESSAGE_BYTES,
       serveClient: false,
     });
+    return limitHandshakes(server, this.config);
   }
 
   override async dispose(): Promise<void> {
