@@ -1,0 +1,132 @@
+import type {Phrases} from './phrase';
+
+export const catalogueMessages = {
+  products: {
+    title: ['Productos', 'Products'],
+    about: ['Todo lo que se vende en la app.', 'Everything that the app sells.'],
+    create: ['Nuevo producto', 'New product'],
+    empty: ['Aún no hay productos', 'No products yet'],
+    emptyText: [
+      'Agrega el primero o importa tu catálogo desde una hoja de cálculo.',
+      'Add the first one, or import your catalogue from a spreadsheet.',
+    ],
+    search: ['Nombre, SKU o código de barras', 'Name, SKU or barcode'],
+    anyCategory: ['Todas las categorías', 'All categories'],
+    prescription: ['Receta', 'Prescription'],
+    medicine: ['Datos del medicamento', 'Medicine details'],
+    inTheApp: ['En la app', 'In the app'],
+    priceHint: ['En pesos, con IVA', 'In pesos, with IVA'],
+    activeHint: ['Desactívalo para dejar de venderlo', 'Turn it off to stop selling it'],
+    barcodeHint: [
+      'Escanea o escribe cada código y pulsa Enter',
+      'Scan or type each one and press Enter',
+    ],
+    expressOnlyHint: [
+      'Para lo que no viaja por paquetería, como refrigerados y antibióticos',
+      "For what a carrier can't take, such as cold-chain items and antibiotics",
+    ],
+    tagsHint: [
+      'Palabras con las que se busca, como fiebre o piel seca. Pulsa Enter tras cada una.',
+      'Words that shoppers search for, such as fiebre or piel seca. Press Enter after each.',
+    ],
+    addPhotos: ['Elige o arrastra fotos', 'Choose or drop photos'],
+    mainPhoto: ['Principal', 'Main'],
+    makeMain: ['Usar la foto %{number} como principal', 'Make photo %{number} the main one'],
+    removePhoto: ['Quitar la foto %{number}', 'Remove photo %{number}'],
+    photoCount: [
+      '%{smart_count} foto |||| %{smart_count} fotos',
+      '%{smart_count} photo |||| %{smart_count} photos',
+    ],
+  },
+  stock: {
+    title: ['Inventario', 'Stock'],
+    about: [
+      'Escribe lo que contaste, con lo apartado, y pulsa Enter.',
+      'Type what you counted, reserved units included, and press Enter.',
+    ],
+    empty: ['Aún no hay existencias', 'No stock yet'],
+    emptyText: [
+      'Importa un conteo, o captura las piezas en la página de cada producto.',
+      "Import a count, or enter units on each product's page.",
+    ],
+    level: ['Nivel', 'Level'],
+    anyLevel: ['Cualquier nivel', 'Any level'],
+    low: ['Por agotarse', 'Low stock'],
+    out: ['Agotado', 'Out of stock'],
+    left: ['Queda %{smart_count} |||| Quedan %{smart_count}', '%{smart_count} left'],
+    short: ['Falta %{smart_count} |||| Faltan %{smart_count}', '%{smart_count} short'],
+  },
+  offers: {
+    title: ['Ofertas semanales', 'Weekly offers'],
+    about: [
+      'Cambian a medianoche, hora de la Ciudad de México.',
+      'They change at midnight, Mexico City time.',
+    ],
+    one: ['Oferta', 'Offer'],
+    create: ['Nueva oferta', 'New offer'],
+    empty: ['Esta semana no tiene ofertas', 'This week has no offers'],
+    emptyText: [
+      'Copia las de la semana anterior, impórtalas o agrega una.',
+      "Copy last week's, import them or add one.",
+    ],
+    days: ['Días', 'Days'],
+    audience: ['Para', 'For'],
+    everyone: ['Todos', 'Everyone'],
+    listPrice: ['Precio de lista', 'List price'],
+    noSaving: ['Sin ahorro', 'No saving'],
+    copy: ['Copiar semana anterior', 'Copy last week'],
+    copyNow: ['Copiar ofertas', 'Copy offers'],
+    copyText: [
+      'Las ofertas de la semana del %{from} se repetirán en la del %{to}. Se omiten los productos que ya tienen oferta, que ya no se venden o que ya no tendrían ahorro.',
+      'The offers of the week of %{from} will repeat in the week of %{to}. Products already on offer, no longer sold or with no saving left are skipped.',
+    ],
+    copied: [
+      'Copiadas: %{created}. Omitidas: %{skipped}.',
+      'Copied: %{created}. Skipped: %{skipped}.',
+    ],
+    nothingToCopy: ['La semana anterior no tiene ofertas', 'The week before has no offers'],
+    delete: ['¿Eliminar esta oferta?', 'Delete this offer?'],
+    deleteText: [
+      'Dejará de aplicarse de inmediato. Los pedidos ya hechos conservan su precio.',
+      'It stops applying at once. Orders already placed keep their price.',
+    ],
+  },
+  coupons: {
+    title: ['Cupones', 'Coupons'],
+    about: ['Códigos de descuento, uno por pedido.', 'Discount codes, one to an order.'],
+    one: ['Cupón', 'Coupon'],
+    create: ['Nuevo cupón', 'New coupon'],
+    empty: ['Aún no hay cupones', 'No coupons yet'],
+    emptyText: [
+      'Crea un código que tus clientes puedan usar en su carrito.',
+      'Create a code that customers can enter in their cart.',
+    ],
+    search: ['Buscar un código', 'Search for a code'],
+    percent: ['Descuento (%)', 'Discount (%)'],
+    conditions: ['Condiciones', 'Conditions'],
+    dates: ['Vigencia', 'Valid'],
+    minimum: ['Desde %{amount}', 'From %{amount}'],
+    discounted: ['%{amount} descontados', '%{amount} discounted'],
+    expired: ['Vencido', 'Expired'],
+    upcoming: ['Programado', 'Upcoming'],
+  },
+  'reward-rules': {
+    title: ['Recompensas', 'Rewards'],
+    about: [
+      'Producto gratis por compras acumuladas en Club Patli.',
+      "Free product for Club Patli members' repeat purchases.",
+    ],
+    one: ['Recompensa', 'Reward'],
+    create: ['Nueva recompensa', 'New reward'],
+    empty: ['Aún no hay recompensas', 'No rewards yet'],
+    emptyText: [
+      'Empieza con un producto que tus clientes compren cada mes.',
+      'Start with a product that customers buy every month.',
+    ],
+    terms: ['Compra %{buyQty}, recibe %{freeQty} gratis', 'Buy %{buyQty}, get %{freeQty}'],
+    activeHint: [
+      'Al desactivarla, los socios conservan las piezas que ya ganaron',
+      'When it is turned off, members keep the units they have earned',
+    ],
+  },
+} satisfies Phrases;

@@ -1,0 +1,73 @@
+import {Box, CssBaseline, Drawer, IconButton, type Theme, useMediaQuery} from '@mui/material';
+import {Menu as MenuIcon} from 'lucide-react';
+import {type ReactNode, useState} from 'react';
+import {useLiveOrders} from '../api/useLiveOrders';
+import {useText} from '../i18n/useText';
+import {useOperator} from '../session/authProvider';
+import {ExpiredSessionDialog} from '../session/ExpiredSessionDialog';
+import {gradient} from '../theme/tokens';
+import {Loaded} from '../ui/Loaded';
+import {Row} from '../ui/Row';
+import {Wordmark} from '../ui/Wordmark';
+import {Menu} from './Menu';
+
+const MENU_WIDTH = 232;
+
+export const Layout = ({children}: {children: ReactNode}): ReactNode => {
+  const t = useText();
+  const isWide = useMediaQuery(theme => theme.breakpoints.up('lg'), {noSsr: true});
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const closeMenu = (): void => setMenuOpen(false);
+  // Pages wait for this first reply, which also tells them the server's date.
+  const operator = useOperator();
+  useLiveOrders();
+
+  return (
+    <Box sx={{display: {lg: 'flex'}, displayPrint: 'block'}}>
+      <CssBaseline enableColorScheme />
+      {!isWide && (
+        <Row component="header" sx={{...heroSx, p: 1, displayPrint: 'none'}}>
+          <IconButton
+            color="inherit"
+            aria-label={t('menu.title')}
+            onClick={() => setMenuOpen(true)}
+            sx={{p: '13px'}}>
+            <MenuIcon />
+          </IconButton>
+          <Wordmark size={30} />
+        </Row>
+      )}
+      <Drawer
+        variant={isWide ? 'permanent' : 'temporary'}
+        open={isMenuOpen}
+        onClose={closeMenu}
+        sx={{width: MENU_WIDTH, displayPrint: 'none'}}
+        slotProps={{paper: {sx: {width: MENU_WIDTH, border: 0}}}}>
+        <Box
+          component="header"
+          sx={{...heroSx, px: 2.5, pt: 2.25, pb: 3, borderRadius: '0 0 50% 50% / 0 0 14px 14px'}}>
+          <Wordmark size={34} />
+        </Box>
+        <Menu onNavigate={closeMenu} />
+      </Drawer>
+      <Box
+        component="main"
+        sx={{
+          flex: 1,
+          minWidth: 0,
+          maxWidth: 1440,
+          mx: 'auto',
+          p: {xs: 2, lg: 3},
+          '@media print': {p: 0},
+        }}>
+        <Loaded query={operator}>{() => children}</Loaded>
+      </Box>
+      <ExpiredSessionDialog />
+    </Box>
+  );
+};
+
+const heroSx = {
+  color: 'patli.colors.onFill',
+  background: ({palette}: Theme) => gradient(135, palette.patli.gradients.hero),
+};

@@ -1,0 +1,6 @@
+import './forms/configureZod';
+import './theme/fonts.css';
+import {createRoot} from 'react-dom/client';
+import {BackOffice} from './BackOffice';
+
+createRoot(document.getElementById('root')!).render(<BackOffice />);

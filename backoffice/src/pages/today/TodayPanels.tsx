@@ -1,0 +1,97 @@
+import {Box, Button, LinearProgress, Stack, Typography} from '@mui/material';
+import type {Today} from '@patli/domain/api';
+import {ChartColumn} from 'lucide-react';
+import {lazy, type ReactNode, Suspense, useState} from 'react';
+import {Link} from 'react-router-dom';
+import {useFormat} from '../../i18n/useFormat';
+import {useText} from '../../i18n/useText';
+import {filteredList} from '../../lists/useFilter';
+import {EmptyState} from '../../ui/EmptyState';
+import {joinFacts, Lines} from '../../ui/Lines';
+import {Panel} from '../../ui/Panel';
+import {Pills} from '../../ui/Pills';
+import {Row} from '../../ui/Row';
+import {AvailableTag} from '../stock/AvailableTag';
+import type {Measure} from './HourlyChart';
+
+const HourlyChart = lazy(async () => ({default: (await import('./HourlyChart')).HourlyChart}));
+
+const LOW_STOCK_ROWS = 6;
+
+export const HourlyPanel = ({today}: {today: Today}): ReactNode => {
+  const t = useText();
+  const [measure, setMeasure] = useState<Measure>('salesCents');
+  const choices = [
+    {id: 'salesCents' as const, name: t('today.sales')},
+    {id: 'orders' as const, name: t('orders.title')},
+  ];
+  return (
+    <Panel
+      title={t('today.byHour')}
+      action={
+        <Pills label={t('today.byHour')} choices={choices} value={measure} onChange={setMeasure} />
+      }>
+      <Box sx={{height: 260}}>
+        {today.orders === 0 ? (
+          <EmptyState icon={ChartColumn} title={t('today.empty')} text={t('today.emptyText')} />
+        ) : (
+          <Suspense>
+            <HourlyChart hours={today.byHour} measure={measure} />
+          </Suspense>
+        )}
+      </Box>
+    </Panel>
+  );
+};
+
+export const PaymentsPanel = ({today}: {today: Today}): ReactNode => {
+  const t = useText();
+  const {money} = useFormat();
+  return (
+    <Panel title={t('today.byPayment')}>
+      {today.byPaymentMethod.map(({paymentMethod, orders, salesCents}) => (
+        <Stack key={paymentMethod} sx={{gap: 0.75}}>
+          <Row spread>
+            <Lines
+              main={t(`choices.paymentMethod.${paymentMethod}`)}
+              detail={t('orders.count', {smart_count: orders})}
+            />
+            <b>{money(salesCents)}</b>
+          </Row>
+          <LinearProgress
+            aria-hidden
+            variant="determinate"
+            value={salesCents && (100 * salesCents) / today.salesCents}
+          />
+        </Stack>
+      ))}
+    </Panel>
+  );
+};
+
+export const LowStockPanel = ({today, branchId}: {today: Today; branchId?: string}): ReactNode => {
+  const t = useText();
+  return (
+    <Panel
+      title={t('stock.low')}
+      action={
+        <Button component={Link} to={filteredList('stock', {low: 'true', branchId})} size="small">
+          {t('common.seeAll')}
+        </Button>
+      }>
+      {today.lowStock.length === 0 && (
+        <Typography color="textSecondary">{t('today.wellStocked')}</Typography>
+      )}
+      {today.lowStock.slice(0, LOW_STOCK_ROWS).map(row => (
+        <Row key={row.productId + row.branchId} spread>
+          <Lines
+            main={row.name}
+            detail={joinFacts(row.sku, row.branchName)}
+            to={`/products/${row.productId}`}
+          />
+          <AvailableTag available={row.availableQty} />
+        </Row>
+      ))}
+    </Panel>
+  );
+};

@@ -1,0 +1,58 @@
+import {Box, IconButton, Stack, Typography} from '@mui/material';
+import {ChevronLeft} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {Link} from 'react-router-dom';
+import {useText} from '../i18n/useText';
+import {Row} from './Row';
+
+type PageProps = {
+  title: string;
+  subtitle?: ReactNode;
+  backTo?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+export const Page = ({title, subtitle, backTo, actions, children}: PageProps): ReactNode => {
+  const t = useText();
+  return (
+    <Stack sx={{gap: 2, displayPrint: 'block'}}>
+      <title>{`${title} · Patli`}</title>
+      <Row wrap gap={1.5} sx={{displayPrint: 'none', minHeight: 60}}>
+        {backTo && (
+          <IconButton
+            component={Link}
+            to={backTo}
+            aria-label={t('common.back')}
+            sx={{bgcolor: 'background.paper', p: '13px'}}>
+            <ChevronLeft />
+          </IconButton>
+        )}
+        <Box sx={{flex: '1 1 240px', minWidth: 0, overflowWrap: 'anywhere'}}>
+          <Typography variant="h1">{title}</Typography>
+          {subtitle && (
+            <Typography component="div" color="textSecondary" sx={{mt: 0.5}}>
+              {subtitle}
+            </Typography>
+          )}
+        </Box>
+        {actions && <Row wrap>{actions}</Row>}
+      </Row>
+      {children}
+    </Stack>
+  );
+};
+
+/** A wide column and a narrow one, stacked on a small screen. */
+export const Columns = ({aside, children}: {aside: ReactNode; children: ReactNode}): ReactNode => (
+  <Box
+    sx={{
+      display: 'grid',
+      gap: 2,
+      alignItems: 'start',
+      gridTemplateColumns: {xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 340px'},
+    }}>
+    <Stack sx={{gap: 2}}>{children}</Stack>
+    <Stack sx={{gap: 2}}>{aside}</Stack>
+  </Box>
+);

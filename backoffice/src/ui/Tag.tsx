@@ -1,0 +1,37 @@
+import {Box} from '@mui/material';
+import type {LucideIcon} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {useText} from '../i18n/useText';
+import {radius, type Tone, toneSx} from '../theme/tokens';
+
+type TagProps = {tone: Tone; icon?: LucideIcon; children: ReactNode};
+
+export const Tag = ({tone, icon: Icon, children}: TagProps): ReactNode => (
+  <Box component="span" sx={[tagSx, toneSx(tone)]}>
+    {Icon && <Icon />}
+    {children}
+  </Box>
+);
+
+export const ActiveTag = ({active}: {active: boolean}): ReactNode => {
+  const t = useText();
+  return (
+    <Tag tone={active ? 'success' : 'neutral'}>
+      {t(active ? 'common.active' : 'common.inactive')}
+    </Tag>
+  );
+};
+
+const tagSx = {
+  display: 'inline-flex',
+  alignItems: 'center',
+  gap: 0.5,
+  px: 1.25,
+  py: 0.4,
+  verticalAlign: 'middle',
+  borderRadius: radius.pill,
+  typography: 'caption',
+  fontWeight: 600,
+  whiteSpace: 'nowrap',
+  '.lucide': {width: 14, height: 14},
+};
