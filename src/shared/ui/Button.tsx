@@ -45,7 +45,7 @@ export const Button = ({
   disabled = false,
   style,
 }: ButtonProps): ReactNode => {
-  const {colors, gradients} = useTheme();
+  const {colors, gradients, isLargeText} = useTheme();
   const {ink, tint} = disabled ? ({ink: 'secondary', tint: 'track'} as const) : LOOKS[variant];
   const text = {variant: compact ? 'body' : 'label', weight: 'semibold', color: ink} as const;
   return (
@@ -66,7 +66,9 @@ export const Button = ({
         <Gradient colors={gradients.button} direction="horizontal" />
       )}
       {loading ? <Spinner color={ink} /> : icon && <Icon glyph={icon} color={ink} size={19} />}
-      <AppText {...text} style={detail === undefined ? styles.label : styles.leadingLabel}>
+      <AppText
+        {...text}
+        style={detail === undefined || isLargeText ? styles.label : styles.leadingLabel}>
         {label}
       </AppText>
       {detail !== undefined && <AppText {...text}>{detail}</AppText>}
