@@ -78,14 +78,11 @@ test('a swipe removes a line, and Undo puts it back in its place', async ({app, 
   const customer = await shop.customer({cart: [line(first, 3), line(second)]});
   await openCart(app, customer);
 
-  const swipe = async distance => {
-    const {x, y, width} = await cartLine(app, first).boundingBox();
-    await page.mouse.move(x + width - 30, y + 24);
-    await page.mouse.down();
-    await page.mouse.move(x + width - 30 - distance, y + 24, {steps: 12});
-    await page.mouse.up();
-  };
-  await swipe(240);
+  const {x, y, width} = await cartLine(app, first).boundingBox();
+  await page.mouse.move(x + width - 30, y + 24);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y + 24, {steps: 12});
+  await page.mouse.up();
   await expect(cartLines(app)).toHaveCount(1);
   await press(page, 'Undo');
   await expect(cartLines(app)).toContainText([first.name, second.name]);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {HOUR_MS, WEEKDAYS, weekOf} from '../time.ts';
 import {openState} from './hours.ts';
-import {isAsapOffered, nationalPromise} from './promise.ts';
+import {isAsapOffered, nationalPromise, nextAsapChange} from './promise.ts';
 import {bookableSlots} from './slots.ts';
 
 const daily = (open, close, timeZone = 'America/Mexico_City') => ({
@@ -57,6 +57,15 @@ test.each([
   ['21:31', false],
 ])('ASAP at %s from a branch open 8 to 22: %s', (clock, offered) => {
   expect(isAsapOffered(daily('08:00', '22:00'), at('07', clock))).toBe(offered);
+});
+
+test('ASAP is asked about again at opening, after the last call and at closing', () => {
+  const next = clock => nextAsapChange(daily('08:00', '22:00'), at('07', clock));
+  expect(['07:00', '12:00', '21:45'].map(next)).toEqual([
+    at('07', '08:00'),
+    at('07', '21:30') + 1,
+    at('07', '22:00'),
+  ]);
 });
 
 test('the national promise skips the weekend', () => {

@@ -24,6 +24,23 @@ export type ProductList<Reply = Page<Product>> = {
 
 type Options = {enabled?: boolean; persist?: boolean};
 
+/** A postcode changes only the stock, so a list seen with another one can stand in. */
+const seenElsewhere = <Reply extends Page<Product>>(
+  path: string,
+  id: string,
+): InfiniteData<Reply> | undefined => {
+  const seen = queryClient
+    .getQueriesData<InfiniteData<Reply>>({queryKey: ['products', path, id]})
+    .flatMap(([, data]) => data ?? [])
+    .pop();
+  return (
+    seen && {
+      ...seen,
+      pages: seen.pages.map(page => ({...page, items: page.items.map(withoutStock)})),
+    }
+  );
+};
+
 /** Any of the API's product lists, with the stock of the shopper's zone. */
 export const useProductPages = <Reply extends Page<Product> = Page<Product>>(
   path: string,
@@ -40,14 +57,7 @@ export const useProductPages = <Reply extends Page<Product> = Page<Product>>(
     queryKey,
     queryFn: ({pageParam: page, signal}) =>
       api.get<Reply>(path, {params: {...params, postcode, page}, signal}),
-    // A new postcode changes only the stock, so the products stay while it loads.
-    placeholderData: (previous, previousQuery) =>
-      previous && previousQuery?.queryKey[2] === id && enabled
-        ? {
-            ...previous,
-            pages: previous.pages.map(page => ({...page, items: page.items.map(withoutStock)})),
-          }
-        : undefined,
+    placeholderData: () => (enabled ? seenElsewhere<Reply>(path, id) : undefined),
     enabled,
     meta: {persist},
   });

@@ -3,7 +3,7 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {fetchQuote} from '../api/cartApi';
 import {queryClient} from '../api/http/queryClient';
 import {usePostcode} from '../destination/useDestination';
-import {quoteReceived} from '../redux/cartSlice';
+import {quoteReceived, selectHasPendingEdits} from '../redux/cartSlice';
 import {store, useAppSelector} from '../redux/store';
 import {selectUser} from '../session/sessionSlice';
 import {useIsMember} from '../session/useUser';
@@ -19,6 +19,7 @@ export const useSyncQuery = (): UseQueryResult<null> => {
     queryKey: ['cart', 'sync', userId],
     queryFn: () => syncCart(userId!).then(() => null),
     enabled: userId !== undefined,
+    retry: () => selectHasPendingEdits(store.getState()),
     staleTime: 0,
     gcTime: 0,
   });
@@ -50,8 +51,11 @@ export const useQuoteQuery = (): UseQueryResult<null> => {
   });
 };
 
+const refresh = (...queryKey: string[]): Promise<void> =>
+  queryClient.invalidateQueries({queryKey}, {cancelRefetch: false});
+
 export const refreshCart = async (): Promise<void> => {
-  const refresh = (name: string): Promise<void> =>
-    queryClient.invalidateQueries({queryKey: [name]}, {cancelRefetch: false});
-  await Promise.all([refresh('cart'), refresh('membership')]);
+  // Not awaited: it goes on trying for as long as an edit is pending.
+  void refresh('cart', 'sync');
+  await Promise.all([refresh('cart', 'quote'), refresh('membership')]);
 };

@@ -3,7 +3,7 @@ import type {Cart} from '@patli/domain/api';
 import {sendSyncStep} from '../api/cartApi';
 import {hasErrorCode} from '../api/http/apiError';
 import {describeError, describeProblem} from '../localisation/describeError';
-import {cartClaimed, stepAnswered} from '../redux/cartSlice';
+import {cartClaimed, selectHasPendingEdits, stepAnswered} from '../redux/cartSlice';
 import {store} from '../redux/store';
 import {selectUser} from '../session/sessionSlice';
 import {showToast} from '../toasts/toasts';
@@ -39,7 +39,7 @@ const run = async (userId: string): Promise<void> => {
     store.dispatch(stepAnswered({step, reply}));
     if (!reply) continue;
     warnIfMergeOverflowed(step, reply);
-    if (nextStep(store.getState().cart).kind === 'read') return;
+    if (!selectHasPendingEdits(store.getState())) return;
   }
 };
 

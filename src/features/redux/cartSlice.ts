@@ -76,10 +76,11 @@ export const cartSlice = createSlice({
   selectors: {
     selectCartCount: cart => cart.lines.reduce((count, line) => count + line.qty, 0),
     selectCartQty: qtyOf,
+    selectHasPendingEdits: cart => Object.keys(cart.pending).length > 0,
   },
 });
 
-export const {selectCartCount, selectCartQty} = cartSlice.selectors;
+export const {selectCartCount, selectCartQty, selectHasPendingEdits} = cartSlice.selectors;
 export const {
   lineEdited,
   priceAccepted,

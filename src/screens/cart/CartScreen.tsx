@@ -6,6 +6,7 @@ import {refreshCart} from '../../features/cart/cartQueries';
 import {usePricedCart} from '../../features/cart/usePricedCart';
 import {selectCartCount} from '../../features/redux/cartSlice';
 import {useAppSelector} from '../../features/redux/store';
+import {space} from '../../shared/theme/metrics';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
@@ -15,6 +16,7 @@ import {CartLines} from '../../widgets/cart/CartLines';
 import {CartRewards} from '../../widgets/cart/CartRewards';
 import {CheckoutFooter} from '../../widgets/cart/CheckoutFooter';
 import {EmptyCart} from '../../widgets/cart/EmptyCart';
+import {UnpaidOrderNotice} from '../../widgets/orders/UnpaidOrderNotice';
 import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
 const refreshOnOpening = (): void => void refreshCart();
@@ -37,7 +39,7 @@ export const CartScreen = (): ReactNode => {
       <ScreenScroll
         refreshControl={usePullToRefresh(refreshCart)}
         contentContainerStyle={styles.page}>
-        {hasItems && <CartLines cart={cart} />}
+        {hasItems ? <CartLines cart={cart} /> : <UnpaidOrderNotice style={styles.notice} />}
         {!cart.isComplete && <AwaitedLines />}
         {count === 0 && <EmptyCart />}
         <CartRewards cart={cart} />
@@ -48,4 +50,7 @@ export const CartScreen = (): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({page: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  page: {flexGrow: 1},
+  notice: {margin: space.gutter, marginBottom: 0},
+});

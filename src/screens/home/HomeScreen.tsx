@@ -11,6 +11,7 @@ import {CategoryTiles} from '../../widgets/home/CategoryTiles';
 import {HomeHeader} from '../../widgets/home/HomeHeader';
 import {HomeServices} from '../../widgets/home/HomeServices';
 import {OffersCarousel} from '../../widgets/home/OffersCarousel';
+import {OpenOrderCard} from '../../widgets/orders/OpenOrderCard';
 import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
 const refreshAll = (): Promise<void> =>
@@ -27,6 +28,7 @@ export const HomeScreen = (): ReactNode => {
         showsVerticalScrollIndicator={false}>
         <HomeHeader />
         <View style={styles.sections}>
+          <OpenOrderCard />
           <OffersCarousel />
           <View>
             <SectionHeader title={t('categories')} />

@@ -25,6 +25,7 @@ export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactN
   const [sort, setSort] = useState<OffersQuery['sort']>('saving');
   const list = useOffers({category, sort, membersOnly});
   const {offset, scrollProps} = useScrollTracking();
+  const hasChoices = category !== undefined || list.products?.length !== 0;
   const absence = category ? 'noneHere' : 'none';
 
   const header = (
@@ -32,22 +33,24 @@ export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactN
       <HeroHeader large title={t(membersOnly ? 'clubTitle' : 'title')}>
         <OffersPeriodPanel membersOnly={membersOnly} />
       </HeroHeader>
-      <ChipRow>
-        <SortButton
-          options={SORTS.map(value => ({value, label: t(`sort.${value}`)}))}
-          value={sort}
-          onChange={setSort}
-        />
-        {[undefined, ...CATEGORIES].map(option => (
-          <Chip
-            key={option ?? 'all'}
-            role="radio"
-            label={option ? t(`catalogue:categories.${option}`) : t('all')}
-            selected={option === category}
-            onPress={() => navigation.setParams({category: option})}
+      {hasChoices && (
+        <ChipRow>
+          <SortButton
+            options={SORTS.map(value => ({value, label: t(`sort.${value}`)}))}
+            value={sort}
+            onChange={setSort}
           />
-        ))}
-      </ChipRow>
+          {[undefined, ...CATEGORIES].map(option => (
+            <Chip
+              key={option ?? 'all'}
+              role="radio"
+              label={option ? t(`catalogue:categories.${option}`) : t('all')}
+              selected={option === category}
+              onPress={() => navigation.setParams({category: option})}
+            />
+          ))}
+        </ChipRow>
+      )}
     </View>
   );
 

@@ -64,7 +64,7 @@ const useStyles = createStyles(({isLargeText}) => ({
   product: {minHeight: 44, flexDirection: 'row', gap: space.gutter},
   // The picture hangs down beside the price, except where large text needs the whole width.
   picture: isLargeText ? {marginBottom: space.sm} : {marginTop: space.sm, marginBottom: -32},
-  words: {flex: 1},
+  words: {flex: 1, paddingBottom: space.xs},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import {space} from '../../shared/theme/metrics';
 import {Card, Divider} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
 import {DestinationNotice} from '../destination/DestinationNotice';
+import {UnpaidOrderNotice} from '../orders/UnpaidOrderNotice';
 import {CartLineRow} from './CartLineRow';
 import {NationalProgress} from './NationalProgress';
 
@@ -15,6 +16,7 @@ export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
   return (
     <Card attached style={styles.card}>
       <View style={styles.delivery}>
+        <UnpaidOrderNotice />
         <DestinationNotice />
         {cart.zoneType === 'national' && cart.isComplete && (
           <NationalProgress blockers={cart.blockers} />

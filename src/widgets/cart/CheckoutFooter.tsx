@@ -8,6 +8,8 @@ import {useIsOnline} from '../../features/api/http/connection';
 import {describeProblem} from '../../features/localisation/describeError';
 import {useFormat} from '../../features/localisation/useFormat';
 import {requireSignIn} from '../../features/session/signInFlow';
+import {showToast} from '../../features/toasts/toasts';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
@@ -31,9 +33,16 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
   const {t} = useTranslation('cart');
   const {money} = useFormat();
   const navigation = useNavigation();
+  const {isLargeText} = useTheme();
   const obstacle = useObstacle(cart);
   const [wasStopped, setStopped] = useState(false);
   if (wasStopped && !obstacle) setStopped(false);
+
+  // At large text a notice that stayed in the footer would leave no room for the cart.
+  const explain = ({title, text, action}: Obstacle): void =>
+    isLargeText
+      ? showToast({tone: 'error', text: text ? `${title}\n${text}` : title, action})
+      : setStopped(true);
 
   return (
     <ScreenFooter>
@@ -43,7 +52,7 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
         detail={cart.isComplete ? money(cart.totalCents) : undefined}
         onPress={() =>
           obstacle
-            ? setStopped(true)
+            ? explain(obstacle)
             : requireSignIn(() => navigation.navigate('Checkout'), 'checkout')
         }
       />

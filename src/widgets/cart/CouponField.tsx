@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useApplyCoupon} from '../../features/cart/useApplyCoupon';
 import {describeError} from '../../features/localisation/describeError';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Spinner} from '../../shared/ui/Spinner';
 import {TextButton} from '../../shared/ui/TextButton';
 import {TextField} from '../../shared/ui/TextField';
@@ -12,6 +13,7 @@ import {TextField} from '../../shared/ui/TextField';
 export const CouponField = memo(() => {
   const {t} = useTranslation('cart');
   const {mutate, reset, isPending, error} = useApplyCoupon();
+  const {isLargeText} = useTheme();
   const [text, setText] = useState('');
   const code = normaliseCouponCode(text);
   const apply = (): void => {
@@ -21,7 +23,7 @@ export const CouponField = memo(() => {
     <TextField
       hideLabel
       label={t('coupon.label')}
-      placeholder={t('coupon.label')}
+      placeholder={t(isLargeText ? 'coupon.short' : 'coupon.label')}
       icon={TicketPercent}
       value={text}
       maxLength={64}

@@ -7,10 +7,11 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDeliveryKind} from '../../features/destination/useDeliveryPromise';
 import {useDestination} from '../../features/destination/useDestination';
 import {useFormat} from '../../features/localisation/useFormat';
-import {Captioned} from '../../shared/ui/Captioned';
+import {AppText} from '../../shared/ui/AppText';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
 import {DELIVERY_ICONS} from './deliveryIcons';
@@ -34,14 +35,19 @@ export const DestinationBanner = (): ReactNode => {
     <>
       <HeroPanel onPress={() => setPicking(true)}>
         <Icon glyph={DELIVERY_ICONS[kind]} color={bolt ?? 'onFill'} fill={bolt} />
-        <Captioned
-          color="onFill"
-          title={postcode ? t(`promise.${kind}`, terms) : t('question')}
-          caption={address ? `${address.label} · ${formatStreetLine(address)}` : area}
-        />
+        <View style={styles.words}>
+          <AppText variant="item" color="onFill">
+            {postcode ? t(`promise.${kind}`, terms) : t('question')}
+          </AppText>
+          <AppText variant="meta" color="onFill" numberOfLines={address ? 1 : undefined}>
+            {address ? `${address.label} · ${formatStreetLine(address)}` : area}
+          </AppText>
+        </View>
         <Icon glyph={ChevronDown} color="onFill" size={20} />
       </HeroPanel>
       <DestinationSheet visible={isPicking} onClose={() => setPicking(false)} />
     </>
   );
 };
+
+const styles = StyleSheet.create({words: {flex: 1}});

@@ -1,4 +1,4 @@
-import {describeProduct} from '../productWords';
+import {bindUnits, productDetail} from '../productWords';
 
 const LONG = 'Paracetamol, clorfenamina, fenilefrina y dextrometorfano de acción prolongada 500 mg';
 
@@ -9,6 +9,12 @@ test.each([
   ['Calmadol 1500 mg', 'Caja con 500 tabletas', '500 mg · Caja con 500 tabletas'],
   [LONG, 'Caja con 20 tabletas', '500 mg · Caja con 20 tabletas'],
 ])('%s shows its strength and form once', (name, presentation, detail) => {
-  const described = describeProduct({name, presentation, strength: '500 mg', form: 'tabletas'});
-  expect(described).toEqual({detail, nameLines: name === LONG ? 3 : undefined});
+  const product = {name, presentation, strength: '500 mg', form: 'tabletas'};
+  expect(productDetail(product, name !== LONG)).toBe(detail);
+});
+
+test('a number stays with its unit', () => {
+  expect(bindUnits('Jarabe 160 mg/5 ml y 20 gotas')).toBe(
+    'Jarabe 160\u00A0mg/5\u00A0ml y 20 gotas',
+  );
 });
