@@ -1,9 +1,117 @@
-import type {ReactNode} from 'react';
+import {MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH} from '@patli/domain';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {type ComponentRef, type ReactNode, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
+import type {ScreenProps} from '../../features/navigation/routes';
+import {searchRemembered} from '../../features/redux/recentSearchesSlice';
+import {useAppDispatch} from '../../features/redux/store';
+import type {CatalogueFilter} from '../../features/search/catalogueFilter';
+import {useSearchText} from '../../features/search/useSearchText';
+import {size, space} from '../../shared/theme/metrics';
+import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+import {TextField} from '../../shared/ui/TextField';
+import {useCardLayout} from '../../widgets/product/cardLayout';
+import {SearchResults} from '../../widgets/search/SearchResults';
+import {SearchStart} from '../../widgets/search/SearchStart';
 
-export const SearchScreen = (): ReactNode => (
-  <Screen>
-    <ScreenHeader root title="Search" />
-  </Screen>
-);
+const UNFILTERED: CatalogueFilter = {};
+
+export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'>): ReactNode => {
+  const {t} = useTranslation(['search', 'common', 'home']);
+  const dispatch = useAppDispatch();
+  const {isStacked} = useCardLayout();
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  const {text, query, type, enter} = useSearchText();
+  const [filter, setFilter] = useState(UNFILTERED);
+  // A filter that is out of sight must not narrow the next search.
+  if (query === null && filter !== UNFILTERED) setFilter(UNFILTERED);
+
+  useEffect(() => {
+    enter(params?.query ?? '');
+    setFilter(UNFILTERED);
+    if (params?.focus) field.current?.focus();
+  }, [params, enter]);
+
+  useEffect(() => navigation.addListener('blur', () => field.current?.blur()), [navigation]);
+
+  const submit = (entered: string): void => {
+    const asked = enter(entered);
+    if (!asked) return;
+    dispatch(searchRemembered(asked));
+    Keyboard.dismiss();
+  };
+
+  const clear = (): void => {
+    enter('');
+    field.current?.focus();
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader root title={t('common:tabs.Search')}>
+        <View style={styles.finders}>
+          <TextField
+            ref={field}
+            hideLabel
+            role="searchbox"
+            icon={Search}
+            label={t('field')}
+            accessibilityHint={t('minimum', {length: MIN_SEARCH_LENGTH})}
+            placeholder={t(isStacked ? 'placeholderShort' : 'home:search')}
+            value={text}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="search"
+            submitBehavior="submit"
+            onChangeText={type}
+            onSubmitEditing={() => submit(text)}
+            trailing={
+              text !== '' && (
+                <IconButton
+                  glyph={X}
+                  iconSize={18}
+                  color="secondary"
+                  label={t('clear')}
+                  onPress={clear}
+                />
+              )
+            }
+            style={styles.field}
+          />
+          <IconButton
+            glyph={ScanBarcode}
+            color="link"
+            ground="linkTint"
+            label={t('home:scan')}
+            onPress={() => navigation.navigate('Scanner')}
+            style={styles.scan}
+          />
+        </View>
+      </ScreenHeader>
+      {query === null ? (
+        <SearchStart onPick={submit} />
+      ) : (
+        <SearchResults query={query} filter={filter} onChange={setFilter} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  finders: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+  },
+  field: {flex: 1},
+  scan: {width: size.control, height: size.control},
+});

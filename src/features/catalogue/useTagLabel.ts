@@ -1,0 +1,17 @@
+import {CONCERN_TAGS, SKIN_TYPE_TAGS} from '@patli/domain';
+import {useTranslation} from 'react-i18next';
+import {capitalise} from '../localisation/useFormat';
+
+export const SKIN_TAGS = {...SKIN_TYPE_TAGS, ...CONCERN_TAGS};
+export type SkinTagName = keyof typeof SKIN_TAGS;
+
+const NAMES = Object.keys(SKIN_TAGS) as SkinTagName[];
+
+/** Skin types and concerns are translated. Any other tag is the shop's own word. */
+export const useTagLabel = (): ((tag: string) => string) => {
+  const {t} = useTranslation('search');
+  return tag => {
+    const name = NAMES.find(known => SKIN_TAGS[known] === tag);
+    return name ? t(`tags.${name}`) : capitalise(tag);
+  };
+};

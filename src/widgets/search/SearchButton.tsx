@@ -1,0 +1,16 @@
+import Search from 'lucide-react-native/icons/search';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {openTab} from '../../features/navigation/navigationRef';
+import {IconButton} from '../../shared/ui/IconButton';
+
+export const SearchButton = (): ReactNode => {
+  const {t} = useTranslation('search');
+  return (
+    <IconButton
+      glyph={Search}
+      label={t('field')}
+      onPress={() => openTab('Search', {focus: true})}
+    />
+  );
+};
