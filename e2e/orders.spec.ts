@@ -1,5 +1,12 @@
 import {HOUR_MS, PAGE_SIZE} from '@patli/domain';
-import {expectStatus, openOrder, ordersOf, placeOrder, toReview} from './support/checkoutScreen.ts';
+import {
+  expectStatus,
+  openOrder,
+  openOrders,
+  ordersOf,
+  placeOrder,
+  toReview,
+} from './support/checkoutScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
 
 test('acceptance 12: an order in preparation has no Cancel button', async ({app, shop}) => {
@@ -102,8 +109,7 @@ test('the list starts empty, follows new orders and pages back to the oldest', a
   const ana = await shop.customer();
   const lines = [line(await shop.product())];
   await app.open({as: ana});
-  await app.tab('Account').click();
-  await app.button(/^(My o|O)rders/).click();
+  await openOrders(app);
   await expect(app.heading('No orders yet')).toBeVisible();
 
   const oldest = await ana.order(lines);

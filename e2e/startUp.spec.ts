@@ -23,7 +23,7 @@ test('starts without a network, under a banner that leaves by itself', async ({
   await app.goOffline();
   await app.restart();
   await expect(page.getByTestId('offline-banner')).toHaveText("You're offline");
-  await app.goOnline();
+  await Promise.all([page.waitForResponse('**/me'), app.goOnline()]);
 });
 
 test('an unreachable server counts as offline until it answers again', async ({

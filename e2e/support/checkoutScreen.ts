@@ -46,9 +46,13 @@ export const pickSlot = async (app: Phone, day: string, time: string) => {
 export const cardFormButton = (app: Phone, name: string) =>
   app.page.frameLocator('iframe').getByRole('button', {name});
 
-export const openOrder = async (app: Phone, order) => {
+export const openOrders = async (app: Phone) => {
   await app.tab('Account').click();
   await app.button(/^(My o|O)rders/).click();
+};
+
+export const openOrder = async (app: Phone, order) => {
+  await openOrders(app);
   await app.button(order.folio).click();
   await expect(app.heading(order.folio)).toBeVisible();
 };

@@ -40,6 +40,8 @@ export const createPhone = (page: Page, apiUrl: string) => {
       await page.context().route(`${apiUrl}/**`, route => route.abort('internetdisconnected'));
       await page.context().setOffline(true);
       await expect(banner).toBeVisible();
+      // A page served from here counts as remote. An older Chromium has no such permission.
+      await Promise.allSettled([page.context().grantPermissions(['local-network-access'])]);
       await page
         .context()
         .route(`${process.env.E2E_APP_URL}**`, async route =>
