@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, expect} from 'vitest';
+import {afterAll} from 'vitest';
 import {
   addBranch,
   addOffer,
@@ -12,6 +12,7 @@ import {
 import {createIdentityIssuer} from '../../../dev/server/identityIssuer.ts';
 import {createInbox} from '../accounts/support.ts';
 import {ADDRESS, createTestServer} from '../support/server.ts';
+import {ok} from '../support/shop.ts';
 import {readRoutes} from './routes.ts';
 
 const COUPON = {
@@ -20,12 +21,6 @@ const COUPON = {
   value: 10,
   validFrom: '2027-01-01T00:00:00Z',
   validTo: '2028-01-01T00:00:00Z',
-};
-
-const succeed = async request => {
-  const {status, body} = await request;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
 };
 
 /** A server with every feature on, started at once so that its routes can name the tests. */
@@ -42,7 +37,7 @@ export const openShop = async () => {
   });
   afterAll(server.stop);
   await server.start();
-  await succeed((await server.operator()).post('/admin/coupons', COUPON));
+  await ok((await server.operator()).post('/admin/coupons', COUPON));
   return {server, routes: await readRoutes(server)};
 };
 
@@ -63,23 +58,21 @@ export const furnish = async (server, client) => {
 
   const lines = [{productId, qty: 1}];
   const idempotencyKey = randomUUID();
-  const address = await succeed(
-    client.post('/addresses', {...ADDRESS, postcode, street: randomUUID()}),
-  );
+  const address = await ok(client.post('/addresses', {...ADDRESS, postcode, street: randomUUID()}));
   const checkout = {
     addressId: address.id,
     mode: 'express',
     paymentMethod: 'card_online',
     expectedTotalCents: 9000,
   };
-  const order = await succeed(
+  const order = await ok(
     client.post('/orders', {...checkout, lines}, {'idempotency-key': idempotencyKey}),
   );
-  const [slot] = (await succeed(client.get('/slots', {postcode}))).items;
-  await succeed(client.post(`/slots/${slot.id}/book`));
-  await succeed(client.put('/cart', {lines}));
-  await succeed(client.put(`/favourites/${productId}`));
-  await succeed(client.post('/membership'));
+  const [slot] = (await ok(client.get('/slots', {postcode}))).items;
+  await ok(client.post(`/slots/${slot.id}/book`));
+  await ok(client.put('/cart', {lines}));
+  await ok(client.put(`/favourites/${productId}`));
+  await ok(client.post('/membership'));
 
   return {
     address,
