@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {TextInput} from 'react-admin';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {BranchInput, ChoiceInput} from '../../forms/choiceInputs';
+import {DeleteButton} from '../../forms/DeleteButton';
 import {Fields, WIDE} from '../../forms/FormParts';
 import {RecordPage} from '../../forms/RecordPage';
 
