@@ -1,7 +1,7 @@
 import {DAY_MS} from '@patli/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {InfiniteData} from '@tanstack/react-query';
+import type {InfiniteData, Query} from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -16,6 +16,8 @@ const MAX_AGE_MS = 45 * DAY_MS;
 const MAX_PAGES = 3;
 // Android cannot read back a value of over 2 MB.
 const MAX_CHARACTERS = 900_000;
+const MAX_BROWSED = 200;
+const BROWSED_KINDS: unknown[] = ['product', 'products', 'tappedProduct'];
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -40,11 +42,22 @@ const forNextStart = ({state, ...query}: SavedQuery): SavedQuery => ({
   },
 });
 
-const serializeNewest = (client: PersistedClient): string => {
+/** Lists and products that no screen shows any more, newest first. Only these pile up. */
+const browsedQueries = (): Query[] =>
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .filter(query => BROWSED_KINDS.includes(query.queryKey[0]) && query.getObserversCount() === 0)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+
+/** However much is browsed, it never pushes out the addresses, the orders or an open screen. */
+const serializeWhatFits = (client: PersistedClient): string => {
+  const browsed = new Set(browsedQueries().map(query => query.queryHash));
+  const rank = (query: SavedQuery): number => Number(browsed.has(query.queryHash));
   let room = MAX_CHARACTERS;
   const queries = client.clientState.queries
     .map(forNextStart)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter(query => {
       const {length} = JSON.stringify(query);
       if (length > room) return false;
@@ -57,7 +70,7 @@ const serializeNewest = (client: PersistedClient): string => {
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'patli.queries',
-  serialize: serializeNewest,
+  serialize: serializeWhatFits,
 });
 
 const busterFor = (accountId: string | null): string => `${VERSION}:${accountId ?? 'guest'}`;
@@ -70,8 +83,13 @@ export const restoreQueries = (accountId: string | null): Promise<void> =>
     buster: busterFor(accountId),
   }).catch(() => queryClient.clear());
 
-export const keepSavingQueries = (accountId: string | null): Unsubscribe =>
-  persistQueryClientSubscribe({
+export const keepSavingQueries = (accountId: string | null): Unsubscribe => {
+  const cache = queryClient.getQueryCache();
+  const stopTrimming = cache.subscribe(event => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    for (const query of browsedQueries().slice(MAX_BROWSED)) cache.remove(query);
+  });
+  const stopSaving = persistQueryClientSubscribe({
     queryClient,
     persister,
     buster: busterFor(accountId),
@@ -79,6 +97,11 @@ export const keepSavingQueries = (accountId: string | null): Unsubscribe =>
       shouldDehydrateQuery: ({meta, state}) => meta?.persist === true && state.data !== undefined,
     },
   });
+  return () => {
+    stopTrimming();
+    stopSaving();
+  };
+};
 
 /** Drops every reply, from memory and from the phone. */
 export const forgetQueries = async (): Promise<void> => {
