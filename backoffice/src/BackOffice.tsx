@@ -4,6 +4,7 @@ import {Route} from 'react-router-dom';
 import {dataProvider} from './api/dataProvider';
 import {queryClient} from './api/queries';
 import {i18nProvider} from './i18n/i18nProvider';
+import {CrashPage} from './layout/CrashPage';
 import {Layout} from './layout/Layout';
 import {NotFoundPage} from './layout/NotFoundPage';
 import {AccountPage} from './pages/account/AccountPage';
@@ -49,6 +50,7 @@ export const BackOffice = (): ReactNode => (
     loginPage={SignInPage}
     dashboard={TodayPage}
     catchAll={NotFoundPage}
+    error={CrashPage}
     requireAuth
     disableTelemetry>
     <Resource name="orders" list={OrderQueue} show={OrderPage} recordRepresentation="folio" />

@@ -21,7 +21,7 @@ export const Fields = ({title, children}: {title: MessageKey; children: ReactNod
         sx={{
           display: 'grid',
           columnGap: 2,
-          rowGap: 0.5,
+          rowGap: 1,
           gridTemplateColumns: {sm: 'repeat(2, minmax(0, 1fr))'},
         }}>
         {children}

@@ -22,7 +22,7 @@ const describe = (issue: z.core.$ZodIssue, field: string, value: unknown): Messa
       if (issue.origin === 'string') return 'form.tooLong';
       return issue.origin === 'array' ? 'form.tooMany' : 'form.tooLarge';
     default:
-      return 'errors.invalid_input';
+      return isMessageKey(issue.message) ? issue.message : 'errors.invalid_input';
   }
 };
 

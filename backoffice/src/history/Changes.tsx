@@ -2,12 +2,18 @@ import {Box, Typography} from '@mui/material';
 import type {AuditEntry} from '@patli/domain/api';
 import type {ReactNode} from 'react';
 import {useRecordContext} from 'react-admin';
-import {isMessageKey} from '../i18n/messages';
+import {fieldMessages} from '../i18n/messages/fields';
 import {useText} from '../i18n/useText';
 import {useDescribeValue} from './useDescribeValue';
 
+type Field = keyof typeof fieldMessages.fields;
+
+const ALL_FIELDS = Object.keys(fieldMessages.fields).filter(
+  field => field !== 'productId',
+) as Field[];
+
 // A new record lists all of its fields, and these few say enough about it.
-const HEADLINE_FIELDS = [
+const HEADLINE_FIELDS: Field[] = [
   'priceCents',
   'offerPriceCents',
   'startsAt',
@@ -36,18 +42,17 @@ export const Changes = ({action, changes}: Pick<AuditEntry, 'action' | 'changes'
     return isPercent ? `${value}%` : describeValue('valueCents', value);
   };
 
-  return Object.keys(changes).map(field => {
-    const label = `fields.${field}`;
-    const isShown = action === 'create' ? HEADLINE_FIELDS.includes(field) : field !== 'productId';
+  return (action === 'create' ? HEADLINE_FIELDS : ALL_FIELDS).map(field => {
+    const change = changes[field];
     return (
-      isShown &&
-      isMessageKey(label) && (
+      change && (
         <Typography
           key={field}
           variant="body2"
           color="textSecondary"
           sx={{overflowWrap: 'anywhere'}}>
-          {t(label)}: {action === 'update' && `${describe(field, 'from')} → `}
+          {t(`fields.${field}`)}:{' '}
+          {action === 'update' && change.from !== null && `${describe(field, 'from')} → `}
           <Box component="span" sx={{color: 'text.primary', fontWeight: 500}}>
             {describe(field, action === 'delete' ? 'from' : 'to')}
           </Box>

@@ -1,9 +1,9 @@
 import {Box, CssBaseline, Drawer, IconButton, type Theme, useMediaQuery} from '@mui/material';
 import {Menu as MenuIcon} from 'lucide-react';
 import {type ReactNode, useState} from 'react';
+import {useEveryPage} from '../api/queries';
 import {useLiveOrders} from '../api/useLiveOrders';
 import {useText} from '../i18n/useText';
-import {useOperator} from '../session/authProvider';
 import {ExpiredSessionDialog} from '../session/ExpiredSessionDialog';
 import {gradient} from '../theme/tokens';
 import {Loaded} from '../ui/Loaded';
@@ -18,8 +18,8 @@ export const Layout = ({children}: {children: ReactNode}): ReactNode => {
   const isWide = useMediaQuery(theme => theme.breakpoints.up('lg'), {noSsr: true});
   const [isMenuOpen, setMenuOpen] = useState(false);
   const closeMenu = (): void => setMenuOpen(false);
-  // Pages wait for this first reply, which also tells them the server's date.
-  const operator = useOperator();
+  // Pages open on a branch and on the server's date, and this reply brings both.
+  const branches = useEveryPage('branches');
   useLiveOrders();
 
   return (
@@ -60,7 +60,9 @@ export const Layout = ({children}: {children: ReactNode}): ReactNode => {
           p: {xs: 2, lg: 3},
           '@media print': {p: 0},
         }}>
-        <Loaded query={operator}>{() => children}</Loaded>
+        <Loaded query={{...branches, error: branches.data ? null : branches.error}}>
+          {() => children}
+        </Loaded>
       </Box>
       <ExpiredSessionDialog />
     </Box>

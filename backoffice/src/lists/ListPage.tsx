@@ -16,6 +16,7 @@ type ListPageProps = {
   filters?: ReactNode;
   /** Filters that the page starts with, and that "Clear filters" leaves alone. */
   scope?: Query;
+  branchId?: string;
   sort?: SortPayload;
   refetchInterval?: number;
   actions?: ReactNode;
@@ -46,7 +47,7 @@ const NoRows = ({scope = {}}: Pick<ListPageProps, 'scope'>): ReactNode => {
   const {resource, filterValues, setFilters} = useListContext();
   const section = resource as ListSection;
   const kept = Object.entries(filterValues).filter(([name]) => name in scope);
-  return kept.length === Object.keys(filterValues).length ? (
+  return Object.keys(filterValues).every(name => name in scope || name === 'branchId') ? (
     <EmptyState
       icon={SECTION_ICONS[section]}
       title={t(`${section}.empty`)}
@@ -89,7 +90,10 @@ const Rows = ({scope, children}: Pick<ListPageProps, 'scope' | 'children'>): Rea
                   aria-label={t('list.pages')}
                   page={page}
                   count={Math.ceil(total / perPage)}
-                  onChange={(_event, next) => setPage(next)}
+                  onChange={(_event, next) => {
+                    setPage(next);
+                    window.scrollTo(0, 0);
+                  }}
                   getItemAriaLabel={(type, target) =>
                     t(type === 'next' || type === 'previous' ? `list.${type}` : 'list.page', {
                       page: target ?? page,
@@ -108,6 +112,7 @@ const Rows = ({scope, children}: Pick<ListPageProps, 'scope' | 'children'>): Rea
 export const ListPage = ({
   filters,
   scope,
+  branchId,
   sort,
   refetchInterval,
   actions,
@@ -122,7 +127,7 @@ export const ListPage = ({
     <ListBase
       perPage={PER_PAGE}
       sort={sort}
-      filterDefaultValues={scope}
+      filterDefaultValues={{...scope, ...(branchId && {branchId})}}
       queryOptions={{refetchInterval, onError: () => {}}}>
       <Page
         title={t(`${section}.title`)}

@@ -1,5 +1,4 @@
-import type {LoginBody, Session, User} from '@patli/domain/api';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {LoginBody, Session} from '@patli/domain/api';
 import type {AuthProvider} from 'react-admin';
 import {ApiError} from '../api/apiError';
 import {request} from '../api/http';
@@ -28,6 +27,3 @@ export const authProvider: AuthProvider = {
   // An expired session is renewed over the open page, which keeps whatever was typed there.
   checkError: () => Promise.resolve(),
 };
-
-export const useOperator = (): UseQueryResult<User> =>
-  useQuery({queryKey: ['me'], queryFn: () => request<User>('GET', '/me'), staleTime: Infinity});

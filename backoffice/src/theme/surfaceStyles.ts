@@ -5,8 +5,13 @@ import {type Palette, radius} from './tokens';
 export const surfaceStyles = ({colors}: Palette): ThemeOptions['components'] => ({
   MuiCssBaseline: {
     styleOverrides: {
+      // Keeps a focused field clear of the action bar.
+      html: {scrollPaddingBottom: 96},
       '.lucide': {width: 18, height: 18, flexShrink: 0},
-      '@media print': {'html, html body': {background: 'none', colorScheme: 'light'}},
+      '@media print': {
+        'html, html body': {background: 'none', colorScheme: 'light'},
+        'body .MuiSnackbar-root': {display: 'none'},
+      },
     },
   },
   MuiPaper: {
@@ -19,6 +24,8 @@ export const surfaceStyles = ({colors}: Palette): ThemeOptions['components'] => 
       root: {'.MuiBackdrop-root': {backgroundColor: colors.scrim}},
     },
   },
+  RaNotification: {defaultProps: {anchorOrigin: {vertical: 'top', horizontal: 'center'}}},
+  MuiChip: {styleOverrides: {root: {backgroundColor: colors.track}}},
   MuiSnackbarContent: {
     styleOverrides: {
       root: {borderRadius: radius.control, color: colors.surface, backgroundColor: colors.text},

@@ -1,6 +1,6 @@
 import {Box, IconButton, Stack, Typography} from '@mui/material';
 import {ChevronLeft} from 'lucide-react';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {Link} from 'react-router-dom';
 import {useText} from '../i18n/useText';
 import {Row} from './Row';
@@ -15,6 +15,7 @@ type PageProps = {
 
 export const Page = ({title, subtitle, backTo, actions, children}: PageProps): ReactNode => {
   const t = useText();
+  useEffect(() => void window.scrollTo(0, 0), []);
   return (
     <Stack sx={{gap: 2, displayPrint: 'block'}}>
       <title>{`${title} · Patli`}</title>

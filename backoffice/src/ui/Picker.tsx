@@ -2,6 +2,7 @@ import {MenuItem, Select} from '@mui/material';
 import type {ReactNode} from 'react';
 import {useBranches} from '../api/queries';
 import {useText} from '../i18n/useText';
+import {rememberBranch} from '../session/usualBranch';
 
 export type PickerProps = {
   label: string;
@@ -29,13 +30,21 @@ export const Picker = ({label, none, choices, value, onChange}: PickerProps): Re
   </Select>
 );
 
-export const BranchPicker = (props: Omit<PickerProps, 'label' | 'choices'>): ReactNode => {
+export const BranchPicker = ({
+  onChange,
+  ...props
+}: Omit<PickerProps, 'label' | 'choices'>): ReactNode => {
   const t = useText();
+  const choose = (id?: string): void => {
+    rememberBranch(id);
+    onChange(id);
+  };
   return (
     <Picker
       label={t('fields.branchId')}
       none={t('branches.all')}
       choices={useBranches()}
+      onChange={choose}
       {...props}
     />
   );

@@ -103,6 +103,7 @@ export const catalogueMessages = {
     ],
     search: ['Buscar un código', 'Search for a code'],
     percent: ['Descuento (%)', 'Discount (%)'],
+    overHundred: ['No puede pasar de 100%', "It can't be over 100%"],
     conditions: ['Condiciones', 'Conditions'],
     dates: ['Vigencia', 'Valid'],
     minimum: ['Desde %{amount}', 'From %{amount}'],

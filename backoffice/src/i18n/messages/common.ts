@@ -18,6 +18,9 @@ export const commonMessages = {
       'No se pudo actualizar: lo que ves puede haber cambiado.',
       "Couldn't refresh: what you see may have changed.",
     ],
+    crashed: ['Algo salió mal', 'Something went wrong'],
+    crashedText: ['Lo que ya guardaste está a salvo.', 'Whatever you had saved is safe.'],
+    restart: ['Volver al inicio', 'Back to the start'],
     noPage: ['Esta página no existe', "This page doesn't exist"],
     sizeLimit: ['hasta %{megabytes} MB', 'up to %{megabytes} MB'],
   },
@@ -90,16 +93,14 @@ export const commonMessages = {
     action: {
       open: ['Abrir', 'Open'],
       close: ['Cerrar', 'Close'],
-      back: ['Volver', 'Back'],
       sort: ['Ordenar', 'Sort'],
       clear_input_value: ['Borrar', 'Clear'],
       select_all: ['Seleccionar todo', 'Select all'],
       select_row: ['Seleccionar esta fila', 'Select this row'],
     },
-    page: {error: ['Algo salió mal', 'Something went wrong'], loading: ['Patli', 'Patli']},
+    page: {loading: ['Patli', 'Patli']},
     message: {
       loading: ['Cargando', 'Loading'],
-      error: ['Vuelve a cargar la página para continuar.', 'Reload the page to carry on.'],
       invalid_form: ['Revisa los campos marcados', 'Check the marked fields'],
       unsaved_changes: [
         'Hay cambios sin guardar. ¿Quieres descartarlos?',

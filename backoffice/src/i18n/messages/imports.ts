@@ -105,8 +105,8 @@ export const importMessages = {
     },
     rules: ['En cualquier archivo', 'In any file'],
     rulesText: [
-      'Encabezados en español o inglés, precios en pesos y hasta %{rows} filas. Una celda vacía deja el dato como está y un guion (-) lo borra. Cargarlo dos veces no cambia nada.',
-      'Spanish or English headers, prices in pesos and up to %{rows} rows. A blank cell leaves a value alone, and a dash (-) empties it. Loading it twice changes nothing.',
+      'Encabezados en español o inglés, precios en pesos y hasta %{rows} filas. Una celda opcional vacía deja el dato como está y un guion (-) lo borra. Cargarlo dos veces no cambia nada.',
+      'Spanish or English headers, prices in pesos and up to %{rows} rows. A blank optional cell leaves a value alone, and a dash (-) empties it. Loading it twice changes nothing.',
     ],
   },
 } satisfies Phrases;

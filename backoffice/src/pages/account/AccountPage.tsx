@@ -1,6 +1,7 @@
 import {Button} from '@mui/material';
 import {MIN_PASSWORD_LENGTH} from '@patli/domain';
-import {type ChangePasswordBody, changePasswordBodySchema} from '@patli/domain/api';
+import {type ChangePasswordBody, changePasswordBodySchema, type User} from '@patli/domain/api';
+import {useQuery} from '@tanstack/react-query';
 import {LogOut} from 'lucide-react';
 import {type ReactNode, useState} from 'react';
 import {useLogout, useNotify} from 'react-admin';
@@ -11,7 +12,6 @@ import {SchemaForm} from '../../forms/SchemaForm';
 import {SecretInput} from '../../forms/SecretInput';
 import {LanguageChoice} from '../../i18n/LanguageChoice';
 import {useText} from '../../i18n/useText';
-import {useOperator} from '../../session/authProvider';
 import {Columns, Page} from '../../ui/Page';
 import {Panel} from '../../ui/Panel';
 
@@ -19,6 +19,7 @@ export const AccountPage = (): ReactNode => {
   const t = useText();
   const notify = useNotify();
   const logout = useLogout();
+  const me = useQuery({queryKey: ['me'], queryFn: () => request<User>('GET', '/me')});
   const [changes, setChanges] = useState(0);
 
   const changePassword = async (body: ChangePasswordBody): Promise<object | undefined> => {
@@ -35,7 +36,7 @@ export const AccountPage = (): ReactNode => {
   return (
     <Page
       title={t('account.title')}
-      subtitle={useOperator().data?.email}
+      subtitle={me.data?.email}
       actions={
         <Button
           variant="outlined"

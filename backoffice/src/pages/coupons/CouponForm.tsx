@@ -11,12 +11,19 @@ import {Fields, WIDE} from '../../forms/FormParts';
 import {InstantInput, shopInstant} from '../../forms/InstantInput';
 import {PesosInput} from '../../forms/PesosInput';
 import {RecordPage} from '../../forms/RecordPage';
+import type {MessageKey} from '../../i18n/messages';
 import {useText} from '../../i18n/useText';
 import {filteredList} from '../../lists/useFilter';
 import {Panel} from '../../ui/Panel';
 import {CouponUses} from './CouponUses';
 
 const USUAL_DAYS = 30;
+
+// The server would count 150% as 100%, and a slip of the finger would give orders away.
+const schema = couponBodySchema.refine(({type, value}) => type === 'fixed' || value <= 100, {
+  path: ['value'],
+  error: 'coupons.overHundred' satisfies MessageKey,
+});
 
 const DiscountInputs = (): ReactNode => {
   const {setValue} = useFormContext();
@@ -61,7 +68,7 @@ export const CouponForm = (): ReactNode => {
     </Panel>
   );
   return (
-    <RecordPage schema={couponBodySchema} defaults={defaults} aside={uses}>
+    <RecordPage schema={schema} defaults={defaults} aside={uses}>
       <Fields title="coupons.one">
         <TextInput
           source="code"

@@ -1,3 +1,4 @@
+import {dateInZone} from '@patli/domain';
 import type {Coupon} from '@patli/domain/api';
 import type {ReactNode} from 'react';
 import {DataTable} from 'react-admin';
@@ -15,7 +16,8 @@ const Column = DataTable.Col<Coupon>;
 
 export const CouponList = (): ReactNode => {
   const t = useText();
-  const {money, day} = useFormat();
+  const {money, date} = useFormat();
+  const day = (instant: string): string => date(dateInZone(Date.parse(instant)), 'withYear');
   const discount = ({type, value, minSubtotalCents}: Coupon): ReactNode => (
     <Lines
       main={type === 'percent' ? `${value}%` : money(value)}

@@ -92,7 +92,6 @@ const Aside = ({order}: OrderProps): ReactNode => {
         </Row>
         <OrderDestination order={order} />
       </Panel>
-      <TrackingPanel order={order} />
       <Panel title={t('orders.payment')}>
         <OrderPayment order={order} />
         {order.paymentRef && (
@@ -112,6 +111,7 @@ export const OrderPage = (): ReactNode => {
     <Loaded query={query}>
       {order => (
         <Page
+          key={order.id}
           title={t('orders.one', {folio: order.folio})}
           subtitle={<OrderTags order={order} />}
           backTo="/orders"
@@ -131,6 +131,7 @@ export const OrderPage = (): ReactNode => {
           <OrderNotices order={order} />
           <Columns aside={<Aside order={order} />}>
             <LinesPanel order={order} />
+            <TrackingPanel order={order} />
             <StepsPanel order={order} />
           </Columns>
         </Page>

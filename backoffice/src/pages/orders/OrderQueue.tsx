@@ -6,6 +6,7 @@ import {WATCH_LATENESS} from '../../api/queries';
 import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
 import {ListPage} from '../../lists/ListPage';
+import {useUsualBranch} from '../../session/usualBranch';
 import {Lines} from '../../ui/Lines';
 import {AdvanceButton} from './AdvanceButton';
 import {BulkActions} from './BulkActions';
@@ -32,6 +33,7 @@ export const OrderQueue = (): ReactNode => {
     <ListPage
       filters={<QueueFilters />}
       footer={<BulkActions />}
+      branchId={useUsualBranch()}
       scope={QUEUE_VIEWS.open.filter}
       {...WATCH_LATENESS}>
       <DataTable<AdminOrder>
@@ -65,6 +67,7 @@ export const OrderQueue = (): ReactNode => {
           align="right"
           render={order => (
             <Lines
+              noWrap
               main={format.money(order.totalCents)}
               detail={t(`choices.paymentMethod.${order.paymentMethod}`)}
             />

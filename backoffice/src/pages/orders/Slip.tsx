@@ -91,7 +91,7 @@ const paperSx = {
   '&&, && *': {color: 'common.black'},
   '> *': {breakInside: 'avoid'},
   hr: {width: '100%', m: 0, border: 0, borderTop: '1px dashed'},
-  '@media print': {p: 0, mx: 'auto', '&:not(:last-of-type)': {breakAfter: 'page'}},
+  '@media print': {p: '3mm', mx: 'auto', '&:not(:last-of-type)': {breakAfter: 'page'}},
 };
 const frameSx = {p: 1.5, border: 2, borderRadius: 3};
 const blankSx = {mt: 4, pt: 0.5, borderTop: 1, typography: 'caption', textAlign: 'center'};

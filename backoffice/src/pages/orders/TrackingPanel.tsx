@@ -6,9 +6,11 @@ import {TextInput, useNotify} from 'react-admin';
 import {request} from '../../api/http';
 import {reload} from '../../api/queries';
 import {SchemaForm} from '../../forms/SchemaForm';
+import {ChangeHistory} from '../../history/ChangeHistory';
 import {useText} from '../../i18n/useText';
 import {Lines} from '../../ui/Lines';
 import {Panel} from '../../ui/Panel';
+import {Row} from '../../ui/Row';
 
 export const TrackingPanel = ({
   order: {id, mode, status, tracking},
@@ -20,28 +22,27 @@ export const TrackingPanel = ({
   const save = async (body: Tracking): Promise<void> => {
     await request('PUT', `/admin/orders/${id}/tracking`, {body});
     notify(t('orders.trackingSaved'));
-    await reload('orders');
+    await Promise.all([reload('orders'), reload('audit')]);
   };
 
-  if (mode !== 'national') return null;
-  if (!isOpenStatus(status)) {
-    return (
-      tracking && (
-        <Panel title={t('orders.tracking')}>
-          <Lines main={tracking.number} detail={tracking.carrier} />
-        </Panel>
-      )
-    );
-  }
+  const isOpen = isOpenStatus(status);
+  if (mode !== 'national' || !(isOpen || tracking)) return null;
   return (
     <Panel title={t('orders.tracking')}>
-      <SchemaForm schema={trackingSchema} defaultValues={tracking ?? {}} onSubmit={save}>
-        <TextInput source="carrier" />
-        <TextInput source="number" />
-        <Button type="submit" variant="outlined" fullWidth>
-          {t('orders.saveTracking')}
-        </Button>
-      </SchemaForm>
+      {isOpen ? (
+        <SchemaForm schema={trackingSchema} defaultValues={tracking ?? {}} onSubmit={save}>
+          <Row gap={1.5}>
+            <TextInput source="carrier" />
+            <TextInput source="number" />
+            <Button type="submit" variant="outlined">
+              {t('orders.saveTracking')}
+            </Button>
+          </Row>
+        </SchemaForm>
+      ) : (
+        <Lines main={tracking?.number} detail={tracking?.carrier} />
+      )}
+      {tracking && <ChangeHistory subject="orders" subjectId={id} />}
     </Panel>
   );
 };

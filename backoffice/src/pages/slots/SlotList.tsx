@@ -11,6 +11,7 @@ import {BranchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
 import {filteredList, useFilter} from '../../lists/useFilter';
+import {useUsualBranch} from '../../session/usualBranch';
 import {CountField} from '../../ui/CountField';
 import {joinFacts, Lines} from '../../ui/Lines';
 import {PeriodStepper} from '../../ui/PeriodStepper';
@@ -82,7 +83,8 @@ export const SlotList = (): ReactNode => {
           <BranchFilter />
         </>
       }
-      scope={{date: shopToday()}}>
+      scope={{date: shopToday()}}
+      branchId={useUsualBranch(branch => branch.active && !branch.isFulfilmentCentre)}>
       <Table rowClick={false} hover={false}>
         <Column
           source="start"

@@ -5,6 +5,7 @@ import {useText} from '../../i18n/useText';
 import {BranchFilter, ChoiceFilter, SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
+import {useUsualBranch} from '../../session/usualBranch';
 import {ProductLabel} from '../../ui/ProductLabel';
 import {SheetActions} from '../imports/SheetActions';
 import {AvailableTag} from './AvailableTag';
@@ -27,7 +28,10 @@ export const StockList = (): ReactNode => {
     </>
   );
   return (
-    <ListPage filters={filters} actions={<SheetActions kind="stock" />}>
+    <ListPage
+      filters={filters}
+      branchId={useUsualBranch(branch => branch.active)}
+      actions={<SheetActions kind="stock" />}>
       <Table rowClick={false} hover={false}>
         <Column
           source="productName"

@@ -18,6 +18,7 @@ import {useToday} from '../../api/queries';
 import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
 import {filteredList} from '../../lists/useFilter';
+import {useUsualBranch} from '../../session/usualBranch';
 import type {Hue} from '../../theme/tokens';
 import {IconBadge} from '../../ui/IconBadge';
 import {Loaded} from '../../ui/Loaded';
@@ -142,7 +143,7 @@ export const TodayPage = (): ReactNode => {
   const format = useFormat();
   // With no date chosen, a page left open follows the shop into the next day.
   const [date, setDate] = useState<string>();
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useState(useUsualBranch());
   const query = useToday({date, branchId});
   const current = shopToday();
   const queueLink = (view: QueueViewName): string =>
@@ -166,7 +167,9 @@ export const TodayPage = (): ReactNode => {
       <Loaded query={query}>
         {today => (
           <>
-            <Alarms today={today} queueLink={queueLink} />
+            <Row wrap gap={2} sx={{'> *': {flex: '1 1 340px'}, '&:empty': {display: 'none'}}}>
+              <Alarms today={today} queueLink={queueLink} />
+            </Row>
             <Figures today={today} />
             <Columns
               aside={
