@@ -31,21 +31,27 @@ const watchConsole = (context: BrowserContext, problems: string[]) => {
   });
 };
 
-export const test = base.extend<Fixtures, {apiUrl: string}>({
-  apiUrl: [
+const PER_WORKER = {scope: 'worker', timeout: 300_000} as const;
+
+export const test = base.extend<Fixtures, {databaseUrl: string; apiUrl: string}>({
+  databaseUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {
-      const databaseUrl = siblingDatabaseUrl(`patli_e2e_${randomBytes(6).toString('hex')}`);
-      await createDatabase(databaseUrl, process.env.E2E_TEMPLATE_URL);
-      try {
-        const server = await spawnDevServer(databaseUrl);
-        await use(server.url);
-        await server.stop();
-      } finally {
-        await dropDatabase(databaseUrl);
-      }
+      const url = siblingDatabaseUrl(`patli_e2e_${randomBytes(6).toString('hex')}`);
+      await createDatabase(url, process.env.E2E_TEMPLATE_URL);
+      await use(url);
+      await dropDatabase(url);
     },
-    {scope: 'worker', timeout: 300_000},
+    PER_WORKER,
+  ],
+
+  apiUrl: [
+    async ({databaseUrl}, use) => {
+      const server = await spawnDevServer(databaseUrl);
+      await use(server.url);
+      await server.stop();
+    },
+    PER_WORKER,
   ],
 
   shop: async ({apiUrl}, use) => use(await openShop(apiUrl)),
