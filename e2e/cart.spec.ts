@@ -19,6 +19,9 @@ test('acceptance 1: an empty cart says so and links to the offers', async ({app}
   await app.button("See this week's offers").click();
   await expect(app.heading('Weekly offers')).toBeVisible();
   await expect(app.page.getByRole('radio', {name: 'All'})).toBeChecked();
+  await app.button('Add to cart').first().click();
+  await app.tab('Cart').click();
+  await expect(cartLines(app)).toHaveCount(1);
 });
 
 test('acceptance 4: a national cart of MXN 850 cannot check out', async ({app, page, shop}) => {
@@ -75,14 +78,20 @@ test('totals follow a tap without the server, whose late replies change nothing'
 
 test('a swipe removes a line, and Undo puts it back in its place', async ({app, page, shop}) => {
   const [first, second] = [await shop.product(), await shop.product()];
-  const customer = await shop.customer({cart: [line(first, 3), line(second)]});
+  const customer = await shop.customer({cart: [line(first, 2), line(second)]});
   await openCart(app, customer);
 
-  const {x, y, width} = await cartLine(app, first).boundingBox();
-  await page.mouse.move(x + width - 30, y + 24);
-  await page.mouse.down();
-  await page.mouse.move(x + 120, y + 24, {steps: 12});
-  await page.mouse.up();
+  const swipe = async (...stops) => {
+    const {y} = await cartLine(app, first).boundingBox();
+    await page.mouse.move(360, y + 24);
+    await page.mouse.down();
+    for (const x of stops) await page.mouse.move(x, y + 24, {steps: 12});
+    await page.mouse.up();
+  };
+  // One that is taken back neither removes the line nor opens its product.
+  await swipe(260, 340);
+  await oneMore(app, first);
+  await swipe(120);
   await expect(cartLines(app)).toHaveCount(1);
   await press(page, 'Undo');
   await expect(cartLines(app)).toContainText([first.name, second.name]);

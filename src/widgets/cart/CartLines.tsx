@@ -1,47 +1,44 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import {Fragment, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {space} from '../../shared/theme/metrics';
 import {Card, Divider} from '../../shared/ui/Card';
-import {Notice} from '../../shared/ui/Notice';
 import {DestinationNotice} from '../destination/DestinationNotice';
+import {PrescriptionNotice} from '../orders/PrescriptionNotice';
 import {UnpaidOrderNotice} from '../orders/UnpaidOrderNotice';
 import {CartLineRow} from './CartLineRow';
 import {NationalProgress} from './NationalProgress';
 
-export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
-  const {t} = useTranslation('cart');
-  return (
-    <Card attached style={styles.card}>
-      <View style={styles.delivery}>
-        <UnpaidOrderNotice />
-        <DestinationNotice />
-        {cart.zoneType === 'national' && cart.isComplete && (
-          <NationalProgress blockers={cart.blockers} />
-        )}
-      </View>
-      {cart.items.map((item, index) => (
-        <Fragment key={item.productId}>
-          {index > 0 && (
-            <View style={styles.rule}>
-              <Divider />
-            </View>
-          )}
-          <CartLineRow {...item} />
-        </Fragment>
-      ))}
-      {cart.items.some(item => item.product.requiresPrescription) && (
-        <Notice tone="warning" icon={FileText} text={t('prescription')} style={styles.notice} />
+export const CartLines = ({cart}: {cart: CartView}): ReactNode => (
+  <Card attached style={styles.card}>
+    <View style={styles.delivery}>
+      <UnpaidOrderNotice />
+      <DestinationNotice />
+      {cart.zoneType === 'national' && cart.isComplete && (
+        <NationalProgress blockers={cart.blockers} />
       )}
-    </Card>
-  );
-};
+    </View>
+    {cart.items.map((item, index) => (
+      <Fragment key={item.productId}>
+        {index > 0 && (
+          <View style={styles.rule}>
+            <Divider />
+          </View>
+        )}
+        <CartLineRow {...item} />
+      </Fragment>
+    ))}
+    {cart.items.some(item => item.product.requiresPrescription) && (
+      <View style={styles.notice}>
+        <PrescriptionNotice />
+      </View>
+    )}
+  </Card>
+);
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingHorizontal: 0, paddingBottom: space.xs, overflow: 'hidden'},
-  delivery: {gap: space.sm, paddingHorizontal: space.gutter},
+  delivery: {gap: space.sm, paddingBottom: space.xs, paddingHorizontal: space.gutter},
   rule: {paddingHorizontal: space.lg},
   notice: {marginHorizontal: space.gutter, marginBottom: space.sm},
 });

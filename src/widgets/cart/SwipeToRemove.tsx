@@ -6,7 +6,11 @@ import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
 
-type SwipeToRemoveProps = {onRemove: () => void; children: ReactNode};
+type SwipeToRemoveProps = {
+  onRemove: () => void;
+  onSwiping: (isSwiping: boolean) => void;
+  children: ReactNode;
+};
 
 const COMMITTING_DRAG = 110;
 
@@ -20,12 +24,14 @@ const Bin = ({progress}: {progress: SharedValue<number>}): ReactNode => {
   );
 };
 
-export const SwipeToRemove = ({onRemove, children}: SwipeToRemoveProps): ReactNode => {
+export const SwipeToRemove = ({onRemove, onSwiping, children}: SwipeToRemoveProps): ReactNode => {
   const styles = useStyles();
   return (
     <Swipeable
       rightThreshold={COMMITTING_DRAG}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={onRemove}
       childrenContainerStyle={styles.front}
       renderRightActions={progress => <Bin progress={progress} />}>

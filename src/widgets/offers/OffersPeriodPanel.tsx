@@ -13,8 +13,18 @@ import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
+import {Bone} from '../../shared/ui/Skeleton';
 
 const nextMidnight = (now: number): number => instantInZone(shiftDate(dateInZone(now), 1), '00:00');
+
+const PanelSkeleton = (): ReactNode => (
+  <HeroPanel>
+    <View style={styles.bones}>
+      <Bone width="45%" />
+      <Bone width="65%" height={12} />
+    </View>
+  </HeroPanel>
+);
 
 /** The week's dates, its size and the time left, whichever chip is chosen. */
 export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly'>): ReactNode => {
@@ -23,7 +33,7 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
   const {firstPage, query} = useOffers({membersOnly});
   const shopper = {now: useServerNow(nextMidnight), isMember: useIsMember()};
   const period = firstPage && offerPeriod(firstPage.items, shopper.now);
-  if (!period) return query.isLoading && <HeroPanel>{null}</HeroPanel>;
+  if (!period) return query.isLoading && <PanelSkeleton />;
 
   const {startsAt, endsAt, daysLeft} = period;
   const dates = t(startsAt.slice(0, 7) === endsAt.slice(0, 7) ? 'datesInMonth' : 'dates', {
@@ -63,6 +73,7 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
 
 const styles = StyleSheet.create({
   words: {flex: 1},
+  bones: {flex: 1, gap: space.sm, opacity: 0.3},
   dates: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,9 @@
+import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {ProductList} from '../../features/api/productPages';
 import {describeError} from '../../features/localisation/describeError';
 import {space} from '../../shared/theme/metrics';
 import {Notice} from '../../shared/ui/Notice';
@@ -11,7 +11,7 @@ import {Spinner} from '../../shared/ui/Spinner';
 import {useBottomInset} from '../../shared/ui/useBottomInset';
 
 /** How the next page is coming along. */
-export const GridFooter = ({query}: Pick<ProductList, 'query'>): ReactNode => {
+export const GridFooter = ({query}: {query: UseInfiniteQueryResult}): ReactNode => {
   const {t} = useTranslation();
   return (
     <View style={{paddingHorizontal: space.gutter, paddingBottom: space.sm + useBottomInset()}}>

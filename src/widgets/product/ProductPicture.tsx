@@ -1,11 +1,10 @@
 import type {Product} from '@patli/domain/api';
-import {memo, useState} from 'react';
-import {Image, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {resolveUrl} from '../../features/api/http/client';
+import {memo} from 'react';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {CATEGORY_LOOKS} from '../../features/catalogue/categoryLooks';
 import {radius} from '../../shared/theme/metrics';
-import {IconBadge} from '../../shared/ui/IconBadge';
 import {Wash} from '../../shared/ui/Wash';
+import {PackShot} from './PackShot';
 
 type ProductPictureProps = {
   product: Pick<Product, 'category' | 'thumbnailUrl'>;
@@ -18,22 +17,13 @@ const BADGE = 64;
 
 /** The thumbnail on its category's hue, or the category's badge where there is none to show. */
 export const ProductPicture = memo(({product, size, style}: ProductPictureProps) => {
-  const {category, thumbnailUrl} = product;
-  const {icon, hue, shape} = CATEGORY_LOOKS[category];
-  const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
-  const square = size && {width: size, height: size, borderRadius: size * 0.3};
+  const square = size ? {width: size, height: size, borderRadius: size * 0.3} : null;
   return (
-    <Wash aria-hidden hue={hue} style={[styles.ground, square || null, style]}>
-      {thumbnailUrl && thumbnailUrl !== brokenUrl ? (
-        <Image
-          source={{uri: resolveUrl(thumbnailUrl)}}
-          resizeMode="contain"
-          onError={() => setBrokenUrl(thumbnailUrl)}
-          style={styles.image}
-        />
-      ) : (
-        <IconBadge glyph={icon} hue={hue} shape={shape} size={size ? size * 0.7 : BADGE} />
-      )}
+    <Wash
+      aria-hidden
+      hue={CATEGORY_LOOKS[product.category].hue}
+      style={[styles.ground, square, style]}>
+      <PackShot product={product} badgeSize={size ? size * 0.7 : BADGE} style={styles.image} />
     </Wash>
   );
 });
