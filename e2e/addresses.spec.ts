@@ -31,6 +31,10 @@ test('the postcode fills in the state and tells the delivery mode', async ({app,
   await expect(field(page, 'City')).toHaveValue('Tijuana');
   await expect(app.text('on purchases of at least MXN 1,000')).toBeVisible();
 
+  await fill(page, {Postcode: '18000'});
+  await expect(app.text('We do not recognise this postcode')).toBeVisible();
+  await expect(field(page, 'State')).toHaveValue('');
+
   await fill(page, {City: 'CDMX', Postcode: '06700'});
   await expect(field(page, 'State')).toHaveValue('Ciudad de México');
   await expect(field(page, 'City')).toHaveValue('CDMX');

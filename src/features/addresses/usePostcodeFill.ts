@@ -1,4 +1,4 @@
-import {locatePostcode} from '@patli/domain';
+import {isPostcode, locatePostcode} from '@patli/domain';
 import type {FormikContextType} from 'formik';
 import {useEffect, useRef} from 'react';
 import {usePostcodeInfo} from '../api/zonesApi';
@@ -25,22 +25,23 @@ export const usePostcodeFill = ({
           neighbourhood: another ? '' : only,
         };
 
-  const lastFilled = useRef({city: '', neighbourhood: ''});
+  const isComplete = isPostcode(postcode);
+  const lastFilled = useRef({state: '', city: '', neighbourhood: ''});
   useEffect(() => {
-    if (!state) return;
+    if (!isComplete) return;
     const before = lastFilled.current;
-    const now = (lastFilled.current = {city, neighbourhood});
+    const now = (lastFilled.current = {state, city, neighbourhood});
     void setValues(values => {
       const unlessTyped = (name: keyof typeof now): string =>
         values[name] === '' || values[name] === before[name] ? now[name] : values[name];
       return {
         ...values,
-        state,
+        state: state || unlessTyped('state'),
         city: unlessTyped('city'),
         neighbourhood: unlessTyped('neighbourhood'),
       };
     });
-  }, [state, city, neighbourhood, setValues]);
+  }, [isComplete, state, city, neighbourhood, setValues]);
 
   return {state, city, neighbourhood};
 };

@@ -5,6 +5,7 @@ import {useAddresses} from '../../features/api/addressesApi';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {addressChosen} from '../../features/redux/destinationSlice';
 import {useAppDispatch, useAppSelector} from '../../features/redux/store';
+import {selectAccountId} from '../../features/session/sessionSlice';
 import {useUser} from '../../features/session/useUser';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
@@ -20,8 +21,10 @@ export const AddressFormScreen = ({route, navigation}: ScreenProps<'AddressForm'
   const user = useUser();
   const typedPostcode = useAppSelector(state => state.destination.postcode) ?? '';
   const addresses = useAddresses();
+  // The form goes the moment its account does, or its guard would keep this screen open.
+  const hasOwner = useAppSelector(selectAccountId) !== null;
 
-  if (!addresses.data) {
+  if (!addresses.data || !hasOwner) {
     return (
       <Screen ground="surface">
         <ScreenHeader title={t(addressId ? 'editTitle' : 'newTitle')} />
