@@ -135,6 +135,7 @@ test('each bad row is named by number, column and cause, and the good ones are n
 test.each([
   ['not_utf8', () => Buffer.from(`${HEADER}\nC-1,Pañal,baby,10,`, 'latin1')],
   ['no_header', () => ''],
+  ['out_of_range', () => [HEADER, ','.repeat(100_001)]],
   ['missing_column', () => ['nombre,precio', 'Gasa,10']],
   ['repeated_column', () => ['sku,precio,Precio', 'A-1,1,2']],
   ['unclosed_quote', () => [HEADER, 'C-1,"Gasa,natural,10,']],

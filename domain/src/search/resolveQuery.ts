@@ -1,5 +1,5 @@
 import {isOneSlipApart, soundKey} from './spelling.ts';
-import {isNumberWord, splitWords, wordForms} from './words.ts';
+import {isNumberWord, meaningsOf, splitWords} from './words.ts';
 
 /** A word of the catalogue, and the number of products that have it. */
 export type KnownWord = {word: string; uses: number};
@@ -37,7 +37,7 @@ const correction = (typed: string, known: readonly KnownWord[]): string | undefi
 };
 
 const termFor = (typed: string, word: string, known: readonly KnownWord[]): SearchTerm | null => {
-  const forms = wordForms(word);
+  const forms = meaningsOf(word);
   const whole = known.filter(entry => forms.includes(entry.word));
   const longer = isNumberWord(word)
     ? []

@@ -61,6 +61,15 @@ export const wordForms = (word: string): string[] => {
   return [...new Set([word, ...others])];
 };
 
+const EVERYDAY_WORDS: [said: RegExp, onLabels: string[]][] = [
+  [/^pastillas?$/, ['tabletas', 'capsulas', 'comprimidos', 'grageas']],
+  [/^nin[oa]s?$/, ['infantil', 'pediatrico']],
+];
+
+/** The word's forms, and what labels say for it: "niños" also asks for "infantil". */
+export const meaningsOf = (word: string): string[] =>
+  [word, ...(EVERYDAY_WORDS.find(([said]) => said.test(word))?.[1] ?? [])].flatMap(wordForms);
+
 const FILLERS = new Set('al con contra de del el en la las los para por un una y'.split(' '));
 
 /** The words of a query that a product must have: "jarabe para la tos" asks for two. */

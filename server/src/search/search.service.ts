@@ -5,12 +5,12 @@ import {
   correctedQuery,
   isNumberWord,
   type KnownWord,
+  meaningsOf,
   queryWords,
   resolveWord,
   type SearchTerm,
   slipKeys,
   soundKey,
-  wordForms,
 } from '@patli/domain';
 import type {Facets, SearchPage, SearchQuery} from '@patli/domain/api';
 import {ProductPages} from '../catalogue/productPages.service.ts';
@@ -93,7 +93,7 @@ export class SearchService {
       .filter(word => !isNumberWord(word))
       .map(word => ({word, sound: soundKey(word), slips: slipKeys(word)}));
     const known = await this.database.query(NEARBY_WORDS, [
-      words.flatMap(wordForms),
+      words.flatMap(meaningsOf),
       JSON.stringify(spelt),
     ]);
     const terms = words.map(word => resolveWord(word, known));

@@ -12,6 +12,7 @@ type Grid<Row> = {data: Cell[][]; header: Header<Row>};
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Leaves room for empty rows. */
 const MAX_LINES = MAX_SHEET_ROWS * 3;
+const ENDLESS_LINE = /^.{100001}/m;
 
 const parseCsv = (text: string, options: Options): string[][] => {
   try {
@@ -31,6 +32,7 @@ const parseCsv = (text: string, options: Options): string[][] => {
 
 const readCsv = <Row>(bytes: Uint8Array, columns: Columns<Row>): Grid<Row> => {
   const text = decodeText(bytes);
+  if (ENDLESS_LINE.test(text)) throw refusal('out_of_range');
   const openings = DELIMITERS.map(delimiter => ({
     delimiter,
     data: parseCsv(text.slice(0, 100_000), {
