@@ -1,0 +1,75 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsOnline} from '../../features/api/http/connection';
+import {visitTo} from '../../features/contact/handOffs';
+import {createStyles} from '../../shared/theme/createStyles';
+import {space} from '../../shared/theme/metrics';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {Notice} from '../../shared/ui/Notice';
+import {useBottomInset} from '../../shared/ui/useBottomInset';
+import {useHandOff} from '../contact/useHandOff';
+import {HostedPage} from '../status/HostedPage';
+import {ConsultationSkeleton} from './ConsultationSkeleton';
+
+export const ConsultationSite = ({url}: {url: string}): ReactNode => {
+  const {t} = useTranslation(['help', 'account', 'common']);
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomInset();
+  const {handOff, fallbackSheet} = useHandOff();
+
+  const renderFailure = (retry: () => void): ReactNode => {
+    const action = {label: t('common:retry'), onPress: retry};
+    return isOnline ? (
+      <EmptyState
+        icon={VideoOff}
+        hue="orange"
+        title={t('consultation.failed.title')}
+        text={t('consultation.failed.text')}
+        action={action}
+        secondaryAction={{
+          label: t('consultation.failed.browser'),
+          onPress: () => handOff(visitTo(url)),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon={WifiOff}
+        hue="indigo"
+        title={t('common:offline')}
+        text={t('consultation.offline')}
+        action={action}
+      />
+    );
+  };
+
+  return (
+    <View style={[styles.page, {paddingBottom}]}>
+      <HostedPage
+        allowsCalls
+        url={url}
+        title={t('account:consultation')}
+        note={
+          <Notice
+            tone="info"
+            icon={CreditCard}
+            text={t('consultation.points.payment.title')}
+            style={styles.note}
+          />
+        }
+        skeleton={<ConsultationSkeleton />}
+        renderFailure={renderFailure}
+      />
+      {fallbackSheet}
+    </View>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  page: {flex: 1, backgroundColor: colors.surface},
+  note: {marginHorizontal: space.gutter, marginBottom: space.sm},
+}));
