@@ -1,9 +1,66 @@
-import type {ReactNode} from 'react';
+import Store from 'lucide-react-native/icons/store';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useBranches} from '../../features/api/branchesApi';
+import {useWhereabouts} from '../../features/branches/useWhereabouts';
+import {openTab} from '../../features/navigation/navigationRef';
+import {EmptyState} from '../../shared/ui/EmptyState';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+import {BranchCardsSkeleton} from '../../widgets/branches/BranchCard';
+import {BranchFinder} from '../../widgets/branches/BranchFinder';
+import {MapFrame} from '../../widgets/branches/MapFrame';
+import {OriginSheet} from '../../widgets/branches/OriginSheet';
+import {QueryState} from '../../widgets/status/QueryState';
 
-export const BranchesScreen = (): ReactNode => (
-  <Screen>
-    <ScreenHeader title="Branches" />
-  </Screen>
-);
+export const BranchesScreen = (): ReactNode => {
+  const {t} = useTranslation(['branches', 'account']);
+  const query = useBranches();
+  const whereabouts = useWhereabouts();
+  const [prompt, setPrompt] = useState<'whenLost' | 'open' | 'dismissed'>('whenLost');
+  const hasBranches = Boolean(query.data?.length);
+  const isLost = hasBranches && !whereabouts.origin && whereabouts.status !== 'locating';
+
+  const skeleton = (
+    <View style={styles.clipped}>
+      <MapFrame />
+      <BranchCardsSkeleton />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader attached={hasBranches || query.isLoading} title={t('account:branches')} />
+      <QueryState query={query} skeleton={skeleton}>
+        {branches =>
+          hasBranches ? (
+            <BranchFinder
+              branches={branches}
+              whereabouts={whereabouts}
+              onChangeOrigin={() => setPrompt('open')}
+              onRefresh={() => query.refetch({throwOnError: true})}
+            />
+          ) : (
+            <EmptyState
+              icon={Store}
+              hue="orange"
+              title={t('none.title')}
+              text={t('none.text')}
+              action={{label: t('none.action'), onPress: () => openTab('Search')}}
+            />
+          )
+        }
+      </QueryState>
+      {(prompt === 'open' || (prompt === 'whenLost' && isLost)) && (
+        <OriginSheet
+          whereabouts={whereabouts}
+          onChosen={() => setPrompt('whenLost')}
+          onClose={() => setPrompt('dismissed')}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({clipped: {flex: 1, overflow: 'hidden'}});

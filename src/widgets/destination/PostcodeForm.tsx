@@ -8,13 +8,21 @@ import {FormField} from '../../shared/ui/FormField';
 
 type PostcodeFormProps = {
   initial: string;
+  hint?: string;
+  /** A further rule for a well-formed postcode. */
+  check?: {message: string; test: (postcode: string) => boolean};
   onSubmit: (postcode: string) => void;
 };
 
-export const PostcodeForm = ({initial, onSubmit}: PostcodeFormProps): ReactNode => {
+export const PostcodeForm = ({initial, hint, check, onSubmit}: PostcodeFormProps): ReactNode => {
   const {t} = useTranslation('cart', {keyPrefix: 'destination'});
   const schema = object({
-    postcode: string().test('postcode', t('postcodeError'), text => isPostcode(text?.trim() ?? '')),
+    postcode: string()
+      .trim()
+      .test('postcode', t('postcodeError'), (text = '', {createError}) => {
+        if (!isPostcode(text)) return false;
+        return !check || check.test(text) || createError({message: check.message});
+      }),
   });
   return (
     <Formik
@@ -26,7 +34,7 @@ export const PostcodeForm = ({initial, onSubmit}: PostcodeFormProps): ReactNode 
           <FormField
             name="postcode"
             label={t('postcode')}
-            hint={t('postcodeHint')}
+            hint={hint ?? t('postcodeHint')}
             inputMode="numeric"
             autoComplete="postal-code"
             returnKeyType="done"
