@@ -28,9 +28,9 @@ type Options = {enabled?: boolean; persist?: boolean};
 const seenElsewhere = <Reply extends Page<Product>>(
   path: string,
   id: string,
-): InfiniteData<Reply> | undefined => {
+): InfiniteData<Reply, number> | undefined => {
   const seen = queryClient
-    .getQueriesData<InfiniteData<Reply>>({queryKey: ['products', path, id]})
+    .getQueriesData<InfiniteData<Reply, number>>({queryKey: ['products', path, id]})
     .flatMap(([, data]) => data ?? [])
     .pop();
   return (

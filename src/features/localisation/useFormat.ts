@@ -24,6 +24,7 @@ const DATE_STYLES = {
   dayMonth: {es: "d 'de' MMMM", en: 'MMMM d'},
   long: {es: "EEEE d 'de' MMMM", en: 'EEEE, MMMM d'},
   withYear: {es: 'd MMM yyyy', en: 'MMM d, yyyy'},
+  month: {es: 'MMMM', en: 'MMMM'},
   monthYear: {es: "MMMM 'de' yyyy", en: 'MMMM yyyy'},
 } satisfies Record<string, Record<Language, string>>;
 type DateStyle = keyof typeof DATE_STYLES;

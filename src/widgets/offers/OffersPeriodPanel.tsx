@@ -39,6 +39,7 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
   const dates = t(startsAt.slice(0, 7) === endsAt.slice(0, 7) ? 'datesInMonth' : 'dates', {
     from: calendarDate(startsAt, 'dayMonth'),
     to: calendarDate(endsAt, 'dayMonth'),
+    month: calendarDate(startsAt, 'month'),
     fromDay: Number(startsAt.slice(8)),
     toDay: Number(endsAt.slice(8)),
   });
