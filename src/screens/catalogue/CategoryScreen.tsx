@@ -3,7 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCatalogue} from '../../features/api/catalogueApi';
-import {useTagLabel} from '../../features/catalogue/useTagLabel';
+import {useTagLabel} from '../../features/catalogue/tags';
 import type {ScreenProps} from '../../features/navigation/routes';
 import type {CatalogueFilter} from '../../features/search/catalogueFilter';
 import {space} from '../../shared/theme/metrics';

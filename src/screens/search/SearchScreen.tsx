@@ -4,16 +4,17 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {type ComponentRef, type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
+import {Keyboard, StyleSheet, type TextInput} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {searchRemembered} from '../../features/redux/recentSearchesSlice';
 import {useAppDispatch} from '../../features/redux/store';
 import type {CatalogueFilter} from '../../features/search/catalogueFilter';
 import {useSearchText} from '../../features/search/useSearchText';
 import {size, space} from '../../shared/theme/metrics';
+import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
-import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {TextField} from '../../shared/ui/TextField';
 import {useCardLayout} from '../../widgets/product/cardLayout';
 import {SearchResults} from '../../widgets/search/SearchResults';
@@ -22,8 +23,9 @@ import {SearchStart} from '../../widgets/search/SearchStart';
 const UNFILTERED: CatalogueFilter = {};
 
 export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'>): ReactNode => {
-  const {t} = useTranslation(['search', 'common', 'home']);
+  const {t} = useTranslation(['search', 'home']);
   const dispatch = useAppDispatch();
+  const {top} = useSafeAreaInsets();
   const {isStacked} = useCardLayout();
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const {text, query, type, enter} = useSearchText();
@@ -53,48 +55,46 @@ export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'
 
   return (
     <Screen>
-      <ScreenHeader root title={t('common:tabs.Search')}>
-        <View style={styles.finders}>
-          <TextField
-            ref={field}
-            hideLabel
-            role="searchbox"
-            icon={Search}
-            label={t('field')}
-            accessibilityHint={t('minimum', {length: MIN_SEARCH_LENGTH})}
-            placeholder={t(isStacked ? 'placeholderShort' : 'home:search')}
-            value={text}
-            maxLength={MAX_SEARCH_LENGTH}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="search"
-            submitBehavior="submit"
-            onChangeText={type}
-            onSubmitEditing={() => submit(text)}
-            trailing={
-              text !== '' && (
-                <IconButton
-                  glyph={X}
-                  iconSize={18}
-                  color="secondary"
-                  label={t('clear')}
-                  onPress={clear}
-                />
-              )
-            }
-            style={styles.field}
-          />
-          <IconButton
-            glyph={ScanBarcode}
-            color="link"
-            ground="linkTint"
-            label={t('home:scan')}
-            onPress={() => navigation.navigate('Scanner')}
-            style={styles.scan}
-          />
-        </View>
-      </ScreenHeader>
+      <Card attached style={[styles.finders, {paddingTop: top + space.sm}]}>
+        <TextField
+          ref={field}
+          hideLabel
+          role="searchbox"
+          icon={Search}
+          label={t('field')}
+          accessibilityHint={t('minimum', {length: MIN_SEARCH_LENGTH})}
+          placeholder={t(isStacked ? 'placeholderShort' : 'home:search')}
+          value={text}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          submitBehavior="submit"
+          onChangeText={type}
+          onSubmitEditing={() => submit(text)}
+          trailing={
+            text !== '' && (
+              <IconButton
+                glyph={X}
+                iconSize={18}
+                color="secondary"
+                label={t('clear')}
+                onPress={clear}
+              />
+            )
+          }
+          style={styles.field}
+        />
+        <IconButton
+          glyph={ScanBarcode}
+          color="link"
+          ground="linkTint"
+          label={t('home:scan')}
+          onPress={() => navigation.navigate('Scanner')}
+          style={styles.scan}
+        />
+      </Card>
       {query === null ? (
         <SearchStart onPick={submit} />
       ) : (

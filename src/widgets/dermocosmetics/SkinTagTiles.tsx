@@ -15,7 +15,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {SKIN_TAGS, type SkinTagName} from '../../features/catalogue/useTagLabel';
+import {SKIN_TAGS, type SkinTagName} from '../../features/catalogue/tags';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import type {Hue} from '../../shared/theme/palette';

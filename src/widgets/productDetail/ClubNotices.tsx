@@ -5,6 +5,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useMembership} from '../../features/api/membershipApi';
 import {usePrice} from '../../features/catalogue/usePrice';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -54,7 +55,13 @@ export const ClubNotices = ({product}: {product: Product}): ReactNode => {
               : t('reward.forMembers')
           }
           action={isMember || memberOffer ? undefined : join}
-          trailing={rewards && <RewardStamps counted={counted} needed={reward.buyQty} />}
+          trailing={
+            rewards && (
+              <View style={styles.stamps}>
+                <RewardStamps counted={counted} needed={reward.buyQty} />
+              </View>
+            )
+          }
         />
       )}
       {freeAvailable > 0 && (
@@ -68,3 +75,5 @@ export const ClubNotices = ({product}: {product: Product}): ReactNode => {
     </>
   );
 };
+
+const styles = StyleSheet.create({stamps: {paddingVertical: 10}});

@@ -7,13 +7,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CATEGORY_LOOKS} from '../../features/catalogue/categoryLooks';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, size, space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Touchable} from '../../shared/ui/Touchable';
 import {Wash} from '../../shared/ui/Wash';
 import {GalleryPicture} from './GalleryPicture';
 
 /** The side of a picture, which leaves the name and the price on the first screenful. */
-export const usePictureSide = (isCompact = false): number =>
-  Math.round(useWindowDimensions().height * (isCompact ? 0.19 : 0.31));
+export const usePictureSide = (isCompact = false): number => {
+  const {isLargeText} = useTheme();
+  return Math.round(useWindowDimensions().height * (isCompact || isLargeText ? 0.2 : 0.32));
+};
 
 type ProductGalleryProps = {product: Product; isCompact: boolean};
 

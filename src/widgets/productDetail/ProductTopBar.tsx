@@ -12,6 +12,10 @@ import {HeartButton} from '../product/HeartButton';
 type ProductTopBarProps = {product: Product | undefined; offset: SharedValue<number>};
 
 const FADE_OVER = [40, 110];
+const LONGEST_TITLE = 36;
+
+/** A name is shown whole or not at all, since its end is usually the strength. */
+const titleOf = ({name, brand}: Product): string => (name.length > LONGEST_TITLE ? brand : name);
 
 /** Back and the heart float over the gallery, and gain a bar as it scrolls away. */
 export const ProductTopBar = ({product, offset}: ProductTopBarProps): ReactNode => {
@@ -25,8 +29,8 @@ export const ProductTopBar = ({product, offset}: ProductTopBarProps): ReactNode 
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.ground, {paddingTop}, fade]}>
-        <AppText variant="label" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {product?.brand}
+        <AppText variant="item" align="center" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+          {product && titleOf(product)}
         </AppText>
       </Animated.View>
       <BackButton ground="surface" />

@@ -13,6 +13,7 @@ import {openTab} from '../../features/navigation/navigationRef';
 import {selectCartQty} from '../../features/redux/cartSlice';
 import {useAppSelector} from '../../features/redux/store';
 import {size, space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
 import {Icon} from '../../shared/ui/Icon';
@@ -61,6 +62,7 @@ const AddControls = ({product, held}: {product: Product; held: number}): ReactNo
 export const PurchaseFooter = ({product}: {product: Product}): ReactNode => {
   const {t} = useTranslation('product');
   const held = useAppSelector(state => selectCartQty(state, product.id));
+  const {isLargeText} = useTheme();
   const problem = useSaleProblem(product);
   const query = product.activeIngredient ?? product.tags[0] ?? product.brand;
   return (
@@ -71,9 +73,9 @@ export const PurchaseFooter = ({product}: {product: Product}): ReactNode => {
           <AppText
             weight="semibold"
             color="success"
-            maxFontSizeMultiplier={1.3}
+
             style={styles.grow}>
-            {t('inCart', {qty: held})}
+            {isLargeText ? held : t('inCart', {qty: held})}
           </AppText>
           <TextButton label={t('viewCart')} onPress={() => openTab('Cart')} />
         </View>
@@ -97,5 +99,5 @@ const styles = StyleSheet.create({
   held: {marginVertical: -6, paddingHorizontal: space.sm},
   grow: {flex: 1},
   stepper: {minHeight: size.control, paddingHorizontal: space.xs},
-  add: {flex: 1, paddingHorizontal: space.gutter},
+  add: {flex: 1, paddingHorizontal: space.sm},
 });

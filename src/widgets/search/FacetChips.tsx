@@ -3,7 +3,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFacets} from '../../features/api/catalogueApi';
-import {useTagLabel} from '../../features/catalogue/useTagLabel';
+import {skinTagName, useTagLabel} from '../../features/catalogue/tags';
+import {useLanguage} from '../../features/localisation/language';
 import type {FilterProps} from '../../features/search/catalogueFilter';
 import {Chip} from '../../shared/ui/Chip';
 import {BrandSheet} from './BrandSheet';
@@ -17,12 +18,15 @@ export const FacetChips = ({
   onChange,
 }: FilterProps & {category: Category}): ReactNode => {
   const {t} = useTranslation('search');
+  const language = useLanguage();
   const labelOf = useTagLabel();
   const {brands = [], tags = []} = useFacets(category).data ?? {};
   const [isPicking, setPicking] = useState(false);
   // The tag that led here goes first, where it can be seen without scrolling.
   const [leading] = useState(filter.tag ? [filter.tag] : []);
-  const shownTags = new Set([...leading, ...tags.slice(0, MOST_TAGS).map(({name}) => name)]);
+  // The shop's own tags are Spanish words.
+  const readable = tags.map(({name}) => name).filter(tag => language === 'es' || skinTagName(tag));
+  const shownTags = new Set([...leading, ...readable.slice(0, MOST_TAGS)]);
 
   return (
     <>

@@ -23,6 +23,8 @@ export const SearchResults = memo(({query, filter, onChange}: FilterProps & {que
   const list = useCatalogue({...filter, q: query});
   const hasFound = Boolean(list.products?.length);
   const isNarrowed = Boolean(filter.category ?? filter.onOffer);
+  // With nothing to filter, the way to the scanner gets the room.
+  const isHopeless = list.products?.length === 0 && !isNarrowed;
 
   // Only a search whose results were used is kept, not each pause on the way to it.
   const remember = useCallback(() => {
@@ -65,7 +67,7 @@ export const SearchResults = memo(({query, filter, onChange}: FilterProps & {que
 
   return (
     <View onTouchEnd={remember} style={styles.results}>
-      <ProductGrid list={list} header={header} empty={empty} />
+      <ProductGrid list={list} header={isHopeless ? undefined : header} empty={empty} />
     </View>
   );
 });

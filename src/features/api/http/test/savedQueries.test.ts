@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {QueryObserver} from '@tanstack/react-query';
 import {queryClient} from '../queryClient';
 import {keepSavingQueries, restoreQueries} from '../savedQueries';
 
@@ -7,7 +8,7 @@ jest.useFakeTimers();
 const load = async (name, reply, persist = true) => {
   await jest.advanceTimersByTimeAsync(1);
   await queryClient.prefetchQuery({
-    queryKey: [name],
+    queryKey: [name].flat(),
     queryFn: reply,
     staleTime: 0,
     meta: {persist},
@@ -62,4 +63,19 @@ test('a damaged cache is thrown away', async () => {
   await AsyncStorage.setItem('patli.queries', '{"buster":');
   await restoreQueries('ana');
   expect(await AsyncStorage.getItem('patli.queries')).toBeNull();
+});
+
+test('endless searching stays bounded, and costs neither the addresses nor Home', async () => {
+  const reply = () => 'x'.repeat(20_000);
+  const home = ['products', '/offers/active'];
+  await load('addresses', reply);
+  await load(home, reply);
+  new QueryObserver(queryClient, {queryKey: home, meta: {persist: true}}).subscribe(() => {});
+  for (let search = 1; search <= 250; search++) await load(['products', search], reply);
+  expect(queryClient.getQueryCache().getAll()).toHaveLength(202);
+
+  await restartAs('ana');
+  const isKept = key => queryClient.getQueryData(key) !== undefined;
+  expect([['addresses'], home, ['products', 250]].every(isKept)).toBe(true);
+  expect(isKept(['products', 100])).toBe(false);
 });
