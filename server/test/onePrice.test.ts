@@ -1,7 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {DAY_MS, offerWindow, priceProduct, shiftDate} from '@patli/domain';
 import fc from 'fast-check';
 import {beforeAll, describe, expect, test} from 'vitest';
-import {addOffer, addProducts} from './support/catalogue.ts';
+import {saveOffers} from '../src/offers/saveOffers.ts';
+import {addProducts} from './support/catalogue.ts';
 import {START_TIME, useServer} from './support/server.ts';
 
 const server = useServer();
@@ -44,15 +46,20 @@ beforeAll(async () => {
     for (const {percent, firstDay, days, membersOnly} of offers) {
       const startsAt = shiftDate('2027-01-07', firstDay);
       const terms = {
+        id: randomUUID(),
+        productId: products[at].id,
         offerPriceCents: pesos * percent,
         membersOnly,
         startsAt,
         endsAt: shiftDate(startsAt, days),
       };
-      await addOffer(server, {productId: products[at].id, ...terms});
       catalogue[at].offers.push({...terms, ...offerWindow(startsAt, terms.endsAt)});
     }
   }
+  await saveOffers(
+    server.database,
+    catalogue.flatMap(({offers}) => offers),
+  );
   const operator = await server.operator();
   for (const product of catalogue.slice(0, 20)) {
     const edit = {priceCents: product.priceCents * 2, category: 'baby'};

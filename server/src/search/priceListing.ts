@@ -41,25 +41,22 @@ export const priceListing = (
 ): Listing => {
   const {bind, reach} = context;
   const direction = directionOf(query.sort);
-  const scope = `p.search @@ ${bind(match.keep, 'tsquery')}`;
   const cap = capPast(reach, batchSizeOf(query));
   const inOrder = `ORDER BY key ${direction}, id ${direction} LIMIT ${reach}`;
+  const matches = tieredMatchesSql(context, query, {...match, tiers: [match]});
+  const sorted = (source: string): string =>
+    `SELECT id, ${unitPriceSql(context)} AS key FROM ${source} p ${inOrder}`;
   const isFew = `(SELECT count(*) FROM hits) <= ${cap}`;
 
   const listing = (shared: string[], many: string): Listing => ({
-    shared: [
-      `hits AS (${tieredMatchesSql(context, query, {...match, tiers: [match]})} LIMIT ${cap + 1})`,
-      ...shared,
-    ],
-    ordered: eitherSql(
-      isFew,
-      `SELECT id, ${unitPriceSql(context)} AS key FROM hits p ${inOrder}`,
-      many,
-    ),
+    shared: [`hits AS (${matches} LIMIT ${cap + 1})`, ...shared],
+    ordered: eitherSql(isFew, sorted('hits'), many),
     counted: 'SELECT FROM hits',
     cap,
   });
 
+  if (query.onOffer && !match.isBroad) return listing([], sorted(`(${matches})`));
+  const scope = `p.search @@ ${bind(match.keep, 'tsquery')}`;
   if (query.onOffer) {
     const sort = direction === 'ASC' ? 'price_asc' : 'price_desc';
     return listing([], onOfferSql(context, {category: query.category, sort}, reach, scope));
