@@ -1,26 +1,19 @@
 import Gift from 'lucide-react-native/icons/gift';
-import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useMembership} from '../../features/api/membershipApi';
 import {rewardsChosen} from '../../features/redux/cartSlice';
 import type {CartView} from '../../features/cart/cartView';
-import {addFreeUnits} from '../../features/cart/cartActions';
 import {useAppDispatch} from '../../features/redux/store';
-import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
-import {AppText} from '../../shared/ui/AppText';
-import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
-import {ProductName} from '../product/ProductName';
-import {ProductPicture} from '../product/ProductPicture';
+import {FreeUnitsRow} from '../club/FreeUnitsRow';
 
 /** A member's free units: those in the cart can be saved for later, and the rest added. */
 export const CartRewards = ({cart: {items, useRewards}}: {cart: CartView}): ReactNode => {
   const {t} = useTranslation('cart');
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const rewards = useMembership().data?.rewards ?? [];
 
@@ -45,38 +38,10 @@ export const CartRewards = ({cart: {items, useRewards}}: {cart: CartView}): Reac
         />
       )}
       {unclaimed.map(reward => (
-        <View key={reward.productId} style={styles.gift}>
-          <View style={styles.product}>
-            <ProductPicture product={reward.product} size={56} />
-            <View style={styles.words}>
-              <ProductName product={reward.product} variant="body" />
-              <AppText variant="meta" weight="semibold" color="club">
-                {t('rewards.applied', {count: reward.freeAvailable})}
-              </AppText>
-            </View>
-          </View>
-          <Button
-            compact
-            variant="club"
-            icon={Plus}
-            label={t('rewards.add')}
-            spokenLabel={t('rewards.addNamed', {name: reward.product.name})}
-            onPress={() => addFreeUnits(reward)}
-          />
-        </View>
+        <FreeUnitsRow key={reward.productId} reward={reward} />
       ))}
     </Card>
   );
 };
 
-const useStyles = createStyles(({isLargeText}) => ({
-  card: {padding: space.gutter},
-  gift: isLargeText ? {gap: space.sm} : {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  product: {
-    flex: isLargeText ? undefined : 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gutter,
-  },
-  words: {flex: 1},
-}));
+const styles = StyleSheet.create({card: {padding: space.gutter}});

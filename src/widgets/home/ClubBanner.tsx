@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useMembership} from '../../features/api/membershipApi';
+import {standingOf} from '../../features/club/standing';
 import {useIsMember} from '../../features/session/useUser';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
@@ -22,8 +23,7 @@ export const ClubBanner = (): ReactNode => {
   const {gradients, isLargeText} = useTheme();
   const navigation = useNavigation();
   const isMember = useIsMember();
-  const rewards = useMembership().data?.rewards ?? [];
-  const count = rewards.reduce((sum, reward) => sum + reward.freeAvailable, 0);
+  const count = standingOf(useMembership().data?.rewards).freeUnits;
   const news = count > 0 ? t('free', {count}) : t('member');
   return (
     <Touchable wide onPress={() => navigation.navigate('Club')} style={styles.banner}>
