@@ -1,7 +1,8 @@
 import {focusManager} from '@tanstack/react-query';
-import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useDevice} from '../../shared/native/DeviceContext';
 import type {CameraAccess} from '../../shared/native/deviceServices';
+import {usePhoneSettings} from '../contact/usePhoneSettings';
 
 export type Camera = {
   state: CameraAccess | 'asking' | 'failed';
@@ -12,30 +13,21 @@ export type Camera = {
 };
 
 export const useCameraAccess = (): Camera => {
-  const {scanner, links} = useDevice();
+  const {scanner} = useDevice();
   const [state, setState] = useState<Camera['state']>('asking');
   const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isInSettings = useRef(false);
+  const restart = (): void => setState('asking');
+  const openSettings = usePhoneSettings(restart);
 
   useEffect(() => {
     if (state === 'asking') scanner.requestAccess().then(setState, () => setState('failed'));
   }, [state, scanner]);
 
-  // Android's own permission dialog also sends the app behind, and must not lead to a second one.
-  useEffect(() => {
-    if (!isAppInFront || !isInSettings.current) return;
-    isInSettings.current = false;
-    setState('asking');
-  }, [isAppInFront]);
-
   return {
     state,
     isAppInFront,
     noteFailure: () => setState('failed'),
-    restart: () => setState('asking'),
-    openSettings: () => {
-      isInSettings.current = true;
-      void links.openSettings();
-    },
+    restart,
+    openSettings,
   };
 };
