@@ -5,7 +5,8 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/backoffice/',
   plugins: [react()],
-  build: {chunkSizeWarningLimit: 1200},
+  // react-admin and MUI load once and stay cached. Only the chart is worth a chunk of its own.
+  build: {chunkSizeWarningLimit: 1500},
   // The built pages share the API's origin, so Vite passes every other path on to it.
   server: {
     proxy: {

@@ -44,14 +44,19 @@ export const Page = ({title, subtitle, backTo, actions, children}: PageProps): R
   );
 };
 
+type ColumnsProps = {aside: ReactNode; fitsTablet?: boolean; children: ReactNode};
+
 /** A wide column and a narrow one, stacked on a small screen. */
-export const Columns = ({aside, children}: {aside: ReactNode; children: ReactNode}): ReactNode => (
+export const Columns = ({aside, fitsTablet, children}: ColumnsProps): ReactNode => (
   <Box
     sx={{
       display: 'grid',
       gap: 2,
       alignItems: 'start',
-      gridTemplateColumns: {xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 340px'},
+      gridTemplateColumns: 'minmax(0, 1fr)',
+      [`@media (min-width: ${fitsTablet ? 768 : 1000}px)`]: {
+        gridTemplateColumns: 'minmax(0, 1fr) min(340px, 38%)',
+      },
     }}>
     <Stack sx={{gap: 2}}>{children}</Stack>
     <Stack sx={{gap: 2}}>{aside}</Stack>

@@ -8,7 +8,8 @@ import {STUCK_REFUNDS_SQL} from '../payments/stuckRefunds.ts';
 const IN_BRANCH = '($1::uuid IS NULL OR branch_id = $1)';
 
 const LOW_STOCK_UNITS = 5;
-const LOW_STOCK_ROWS = 20;
+// A product that is out everywhere takes a row for each branch, and must not hide the others.
+const LOW_STOCK_ROWS = 150;
 
 export type SalesGroup = Pick<Today, 'orders' | 'salesCents' | 'cancelled'> & {
   hour: number;

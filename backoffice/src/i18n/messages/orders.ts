@@ -31,6 +31,7 @@ export const orderMessages = {
       'La gráfica empieza con el primer pedido confirmado.',
       'The chart starts with the first confirmed order.',
     ],
+    andOthers: ['%{branch} y %{count} más', '%{branch} and %{count} more'],
     wellStocked: ['Nada está por agotarse.', 'Nothing is running out.'],
   },
   orders: {

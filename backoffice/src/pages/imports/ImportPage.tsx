@@ -28,7 +28,7 @@ import {useImport} from './useImport';
 const SHEET_FILES = {formats: 'Excel (.xlsx), CSV', accept: '.xlsx,.csv,.tsv,.txt'};
 const GEONAMES_FILES = {formats: 'MX.txt', accept: '.txt'};
 
-const Progress = ({phase = 'waiting', done = 0, total = 0}: Partial<ImportProgress>): ReactNode => {
+const Progress = ({phase, done, total}: ImportProgress): ReactNode => {
   const t = useText();
   const {number} = useFormat();
   const text =

@@ -6,11 +6,12 @@ type Attempt = {file: File; dryRun: boolean; branchId?: string};
 
 type Import = {
   run: UseMutationResult<ImportResult, Error, Attempt & {runId?: string}>;
-  progress: ImportProgress | undefined;
+  progress: ImportProgress;
   start: (attempt: Attempt) => void;
 };
 
 const POLL_MS = 400;
+const NOT_STARTED: ImportProgress = {phase: 'waiting', done: 0, total: 0};
 
 export const useImport = (kind: ImportKind): Import => {
   const run: Import['run'] = useMutation({
@@ -23,6 +24,9 @@ export const useImport = (kind: ImportKind): Import => {
     queryFn: () => request<ImportProgress>('GET', `/admin/import-runs/${runId}`),
     enabled: run.isPending && runId !== undefined,
     refetchInterval: POLL_MS,
+    // The server knows of a run only once its file has arrived.
+    initialData: NOT_STARTED,
+    staleTime: Infinity,
   });
   // Over plain HTTP browsers make no UUIDs, and the import runs without reporting its progress.
   return {run, progress, start: attempt => run.mutate({...attempt, runId: crypto.randomUUID?.()})};

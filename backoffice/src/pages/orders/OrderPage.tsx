@@ -129,7 +129,7 @@ export const OrderPage = (): ReactNode => {
             </>
           }>
           <OrderNotices order={order} />
-          <Columns aside={<Aside order={order} />}>
+          <Columns fitsTablet aside={<Aside order={order} />}>
             <LinesPanel order={order} />
             <TrackingPanel order={order} />
             <StepsPanel order={order} />

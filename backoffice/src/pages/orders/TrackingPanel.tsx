@@ -34,7 +34,7 @@ export const TrackingPanel = ({
           <Row gap={1.5}>
             <TextInput source="carrier" />
             <TextInput source="number" />
-            <Button type="submit" variant="outlined">
+            <Button type="submit" variant="outlined" sx={{mt: 0.5}}>
               {t('orders.saveTracking')}
             </Button>
           </Row>

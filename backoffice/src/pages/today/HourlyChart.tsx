@@ -52,6 +52,7 @@ export const HourlyChart = ({
       <YAxis
         {...axis}
         width="auto"
+        niceTicks="snap125"
         allowDecimals={false}
         tickFormatter={value =>
           measure === 'orders' ? number(value) : money(value).replace(/\.00$/, '')

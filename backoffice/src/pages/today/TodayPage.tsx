@@ -41,7 +41,7 @@ const STAGES = [
 ] as const;
 
 const Figure = ({icon, hue, label, value, detail}: FigureProps): ReactNode => (
-  <Card role="group" aria-label={label} sx={{p: 3, flex: '1 1 220px'}}>
+  <Card role="group" aria-label={label} sx={{p: 3, flex: '1 1 220px', minWidth: 'fit-content'}}>
     <Row spread>
       <Typography color="textSecondary" sx={{fontWeight: 500}}>
         {label}
@@ -172,6 +172,7 @@ export const TodayPage = (): ReactNode => {
             </Row>
             <Figures today={today} />
             <Columns
+              fitsTablet
               aside={
                 <>
                   <QueuePanel today={today} queueLink={queueLink} />

@@ -71,6 +71,7 @@ export const PaymentsPanel = ({today}: {today: Today}): ReactNode => {
 
 export const LowStockPanel = ({today, branchId}: {today: Today; branchId?: string}): ReactNode => {
   const t = useText();
+  const products = [...Map.groupBy(today.lowStock, row => row.productId).values()];
   return (
     <Panel
       title={t('stock.low')}
@@ -82,16 +83,24 @@ export const LowStockPanel = ({today, branchId}: {today: Today; branchId?: strin
       {today.lowStock.length === 0 && (
         <Typography color="textSecondary">{t('today.wellStocked')}</Typography>
       )}
-      {today.lowStock.slice(0, LOW_STOCK_ROWS).map(row => (
-        <Row key={row.productId + row.branchId} spread>
-          <Lines
-            main={row.name}
-            detail={joinFacts(row.sku, row.branchName)}
-            to={`/products/${row.productId}`}
-          />
-          <AvailableTag available={row.availableQty} />
-        </Row>
-      ))}
+      {products.slice(0, LOW_STOCK_ROWS).map(
+        ([row, ...others]) =>
+          row && (
+            <Row key={row.productId} spread>
+              <Lines
+                main={row.name}
+                detail={joinFacts(
+                  row.sku,
+                  others.length > 0
+                    ? t('today.andOthers', {branch: row.branchName, count: others.length})
+                    : row.branchName,
+                )}
+                to={`/products/${row.productId}`}
+              />
+              <AvailableTag available={row.availableQty} />
+            </Row>
+          ),
+      )}
     </Panel>
   );
 };
