@@ -3,6 +3,7 @@ import {
   expectStatus,
   openOrder,
   openOrders,
+  orderLink,
   ordersOf,
   placeOrder,
   toReview,
@@ -59,7 +60,7 @@ test('cancelling asks first, and says so if the order moves on meanwhile', async
   await expectStatus(app, 'Cancelled');
 
   await app.restart();
-  await app.button(second.folio).click();
+  await orderLink(app, second).click();
   await app.button('Cancel order').click();
   await shop.moveOrder(second, 'preparing');
   await expect(app.text('can no longer be cancelled')).toBeVisible();
@@ -113,7 +114,7 @@ test('the list starts empty, follows new orders and pages back to the oldest', a
   await expect(app.heading('No orders yet')).toBeVisible();
 
   const oldest = await ana.order(lines);
-  const card = order => app.button(new RegExp(`${order.folio}.*MXN`));
+  const card = order => orderLink(app, order);
   await expect(card(oldest)).toContainText('Confirmed');
   let newest;
   for (let count = 0; count < PAGE_SIZE; count++) newest = await ana.order(lines);

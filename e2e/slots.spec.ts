@@ -1,4 +1,4 @@
-import {SLOT_HOLD_MS} from '@patli/domain';
+import {DAY_MS, SLOT_HOLD_MS} from '@patli/domain';
 import {
   choosePayment,
   continueTo,
@@ -134,4 +134,17 @@ test('a closed branch offers its first free slot in place of ASAP', async ({app,
   await placeOrder(app);
   await expectStatus(app, 'Confirmed');
   expect(await ordersOf(ana)).toMatchObject([{slotId: first.id}]);
+});
+
+test("yesterday's slot is forgotten", async ({app, shop}) => {
+  await app.open({as: await shopper(shop)});
+  await toDelivery(app);
+  await pickSlot(app, 'Today', '20:00');
+  await app.button('Reserve').click();
+  await expect(option(app, 'Schedule')).toContainText('20:00');
+
+  await shop.advanceClock(DAY_MS);
+  await app.restart();
+  await toDelivery(app);
+  await expect(option(app, 'Schedule')).toContainText('Pick a day and time');
 });

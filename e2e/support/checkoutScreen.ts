@@ -46,6 +46,10 @@ export const pickSlot = async (app: Phone, day: string, time: string) => {
 export const cardFormButton = (app: Phone, name: string) =>
   app.page.frameLocator('iframe').getByRole('button', {name});
 
+/** A notification also names the folio. */
+export const orderLink = (app: Phone, order) =>
+  app.button(order.folio).and(app.page.locator(':not([data-testid=notification])'));
+
 export const openOrders = async (app: Phone) => {
   await app.tab('Account').click();
   await app.button(/^(My o|O)rders/).click();
@@ -53,7 +57,7 @@ export const openOrders = async (app: Phone) => {
 
 export const openOrder = async (app: Phone, order) => {
   await openOrders(app);
-  await app.button(order.folio).click();
+  await orderLink(app, order).click();
   await expect(app.heading(order.folio)).toBeVisible();
 };
 

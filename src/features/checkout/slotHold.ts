@@ -1,3 +1,4 @@
+import {isSlotInReach, MINUTE_MS} from '@patli/domain';
 import type {Address, SlotHold, SlotsPage} from '@patli/domain/api';
 import {
   useMutation,
@@ -8,8 +9,9 @@ import {
 import {useEffect} from 'react';
 import {api} from '../api/http/client';
 import {queryClient} from '../api/http/queryClient';
+import {every, useServerNow} from '../api/http/serverClock';
 import {useDestination} from '../destination/useDestination';
-import {holdChanged} from '../redux/checkoutSlice';
+import {type HeldSlot, holdChanged} from '../redux/checkoutSlice';
 import {store, useAppSelector} from '../redux/store';
 
 // One after another, so that a slow release cannot undo the next booking.
@@ -44,13 +46,19 @@ export const useReleaseSlot = (): (() => void) =>
     onSettled: reloadSlots,
   }).mutate;
 
-/** A hold is for one address, wherever in the app the shopper picks another. */
+/** Once its hold has lapsed, a slot stays chosen only while it can still be booked. */
+const stillServes = (hold: HeldSlot, address: Address, now: number): boolean =>
+  hold.addressId === address.id &&
+  hold.postcode === address.postcode &&
+  (now < Date.parse(hold.expiresAt) || isSlotInReach(Date.parse(hold.start), now));
+
+/** Drops a hold that no longer serves, wherever in the app the shopper is. */
 export const useHoldUpkeep = (): void => {
   const hold = useAppSelector(state => state.checkout.hold);
   const {address} = useDestination();
   const release = useReleaseSlot();
-  const isStray =
-    hold && address && (hold.addressId !== address.id || hold.postcode !== address.postcode);
+  const now = useServerNow(at => hold && every(MINUTE_MS)(at));
+  const isStray = hold && address && !stillServes(hold, address, now);
   useEffect(() => {
     if (isStray) release();
   }, [isStray, release]);

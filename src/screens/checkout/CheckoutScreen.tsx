@@ -52,6 +52,7 @@ export const CheckoutScreen = ({
   return (
     <Screen>
       <ScreenHeader
+        attached
         title={t(`steps.${step}`)}
         note={t('step', {step: position, total: CHECKOUT_STEPS.length})}>
         <View style={styles.progress}>
@@ -64,5 +65,5 @@ export const CheckoutScreen = ({
 };
 
 const styles = StyleSheet.create({
-  progress: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+  progress: {paddingHorizontal: space.md, paddingBottom: space.gutter},
 });

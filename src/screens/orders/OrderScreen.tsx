@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useOrder} from '../../features/api/ordersApi';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {useIsSignedIn} from '../../features/session/useUser';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {HeroHeader} from '../../shared/ui/HeroHeader';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
@@ -25,13 +26,15 @@ export const OrderScreen = ({navigation, route}: ScreenProps<'Order'>): ReactNod
   const query = useOrder(orderId);
   const {offset, scrollProps} = useScrollTracking();
   const order = isSignedIn ? query.data : undefined;
+  const {isLargeText} = useTheme();
+  const title = order && (isLargeText ? order.folio : t('order', {folio: order.folio}));
   return (
     <Screen key={orderId} darkTop>
       <ScreenScroll
         {...scrollProps}
         refreshControl={usePullToRefresh(() => query.refetch({throwOnError: true}))}>
         <HeroHeader
-          title={order ? t('order', {folio: order.folio}) : t('yourOrder')}
+          title={title ?? t('yourOrder')}
           trailing={
             <IconButton
               glyph={Headset}

@@ -44,7 +44,7 @@ export const AddressStep = ({cart, next}: {cart: CartView; next: StepAction}): R
     <StepPage
       next={{...next, disabled: cart.blockers.length > 0}}
       notice={<BlockerNotice cart={cart} />}>
-      <Card>
+      <Card attached>
         {addresses.map(address => (
           <OptionCard
             key={address.id}
@@ -55,6 +55,7 @@ export const AddressStep = ({cart, next}: {cart: CartView; next: StepAction}): R
             onPress={() => dispatch(addressChosen(address))}>
             <TextButton
               label={t('address.edit')}
+              spokenLabel={t('address.editNamed', {label: address.label})}
               onPress={() => openForm(address.id)}
               style={styles.edit}
             />
@@ -71,6 +72,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     paddingLeft: size.icon + space.md,
     marginTop: -space.md,
-    marginBottom: -space.gutter,
+    marginBottom: -space.sm,
   },
 });

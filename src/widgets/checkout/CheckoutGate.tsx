@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAddresses} from '../../features/api/addressesApi';
 import {useIsOnline} from '../../features/api/http/connection';
+import {useOrders} from '../../features/api/ordersApi';
 import {useSettings} from '../../features/api/settingsApi';
 import {useZone} from '../../features/api/zonesApi';
 import {useQuoteQuery} from '../../features/cart/cartQueries';
@@ -27,6 +28,8 @@ export const CheckoutGate = ({
   const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
   const quote = useQuoteQuery();
+  // Not waited for: it only suggests the way to pay, two steps on.
+  useOrders();
   const needed = [useAddresses(), useSettings(), useZone(usePostcode())];
 
   if (!isOnline) return <OfflineState text={t('offline')} />;

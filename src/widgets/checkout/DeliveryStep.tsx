@@ -28,7 +28,7 @@ const NationalDelivery = ({next}: DeliveryStepProps): ReactNode => {
   const words = useDeliveryWords();
   return (
     <StepPage next={next}>
-      <Card>
+      <Card attached>
         <OptionCard
           selected
           icon={DELIVERY_ICONS.national}
@@ -80,7 +80,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
           <Notice tone="error" icon={CircleAlert} text={describeError(booking.error)} />
         )
       }>
-      <Card>
+      <Card attached>
         <OptionCard
           icon={DELIVERY_ICONS.asap}
           title={t('delivery.asap')}

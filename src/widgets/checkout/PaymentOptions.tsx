@@ -26,19 +26,21 @@ const CashChange = ({draft, totalCents, wasSent, onChange}: DraftProps): ReactNo
   const [isTyping, setTyping] = useState(false);
   const {changeForCents, error} = checkPayment(draft, totalCents);
   const setAmount = (changeFor: string): void => onChange({...draft, changeFor});
+  const renderChip = (cents: number | null): ReactNode => (
+    <Chip
+      key={cents}
+      role="radio"
+      ground="field"
+      label={cents ? money(cents) : t('exact')}
+      selected={!error && cents === changeForCents}
+      onPress={() => setAmount(cents ? String(cents / 100) : '')}
+    />
+  );
   return (
     <>
-      <View style={styles.notes}>
-        {[null, ...suggestBanknotes(totalCents)].map(cents => (
-          <Chip
-            key={String(cents)}
-            role="radio"
-            ground="field"
-            label={cents ? money(cents) : t('exact')}
-            selected={!error && cents === changeForCents}
-            onPress={() => setAmount(cents ? String(cents / 100) : '')}
-          />
-        ))}
+      <View style={styles.choices}>
+        <View style={styles.notes}>{renderChip(null)}</View>
+        <View style={styles.notes}>{suggestBanknotes(totalCents).map(renderChip)}</View>
       </View>
       <TextField
         label={t('changeFor')}
@@ -83,4 +85,7 @@ export const PaymentOptions = ({
   );
 };
 
-const styles = StyleSheet.create({notes: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm}});
+const styles = StyleSheet.create({
+  choices: {gap: space.sm},
+  notes: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});

@@ -27,7 +27,7 @@ export const PaymentStep = ({next}: {next: StepAction}): ReactNode => {
 
   return (
     <StepPage next={{...next, onPress: carryOn}}>
-      <Card>
+      <Card attached>
         {totalCents === 0 ? (
           <Notice tone="success" icon={Gift} title={t('payment.noCharge')} />
         ) : (

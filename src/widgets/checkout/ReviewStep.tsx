@@ -81,7 +81,7 @@ export const ReviewStep = ({cart, address, seenCents, onEdit}: ReviewStepProps):
           <ReviewNotice cart={cart} seenCents={seenCents} gap={gap} error={placement.error} />
         )
       }>
-      <Card>
+      <Card attached>
         <AddressRow address={address} action={edit('address')} />
         <Divider />
         <DeliveryRow

@@ -5,6 +5,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useBookSlot, useSlots} from '../../features/checkout/slotHold';
 import {slotOffers} from '../../features/checkout/slotOffers';
 import {useDeliveryWords} from '../../features/checkout/useDeliveryWords';
@@ -12,6 +13,7 @@ import {describeError} from '../../features/localisation/describeError';
 import {useLanguage} from '../../features/localisation/language';
 import {capitalise, useFormat} from '../../features/localisation/useFormat';
 import {useDevice} from '../../shared/native/DeviceContext';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Button} from '../../shared/ui/Button';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -20,6 +22,9 @@ import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {Sheet} from '../../shared/ui/Sheet';
 import {QueryState} from '../status/QueryState';
 import {SlotGrid, SlotGridSkeleton} from './SlotGrid';
+
+// On a narrower screen, a quarter of the width cannot hold the word.
+const FITS_TOMORROW = 350;
 
 type SlotSheetProps = {address: Address; heldId?: string; onClose: () => void};
 
@@ -35,6 +40,10 @@ export const SlotSheet = ({address, heldId, onClose}: SlotSheetProps): ReactNode
   const [pickedDate, setPickedDate] = useState<CalendarDate>();
   const [isPickingDate, setPickingDate] = useState(false);
 
+  const {width, fontScale} = useWindowDimensions();
+  const nameDay =
+    width / fontScale / useTheme().textScale < FITS_TOMORROW ? format.date : format.day;
+
   const slots = query.data ? slotOffers(query.data, words.now, words.timeZone) : [];
   const free = slots.filter(slot => slot.placesLeft > 0);
   const selected = free.find(slot => slot.id === selectedId);
@@ -42,7 +51,7 @@ export const SlotSheet = ({address, heldId, onClose}: SlotSheetProps): ReactNode
     pickedDate ?? (slots.find(slot => slot.id === selectedId) ?? free[0] ?? slots[0])?.date;
   const days = [...new Map(slots.map(slot => [slot.date, slot.start]))].map(([value, start]) => ({
     value,
-    label: capitalise(format.day(start, 'tab', words.timeZone)),
+    label: capitalise(nameDay(start, 'tab', words.timeZone)),
   }));
   const daySlots = slots.filter(slot => slot.date === date);
 

@@ -1,7 +1,7 @@
-import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactNode, useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../features/localisation/useFormat';
-import {space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
@@ -16,18 +16,34 @@ type StepPageProps = {
   children: ReactNode;
 };
 
+const DOUBLE_TAP_MS = 350;
+
+/** Each step's button is in the same spot, so a double tap on Continue could place the order. */
+const DoubleTapShield = (): ReactNode => {
+  const [isUp, setUp] = useState(true);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+      return () => {
+        clearTimeout(timer);
+        setUp(true);
+      };
+    }, []),
+  );
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+};
+
 export const StepPage = ({
   next: {totalCents, ...button},
   notice,
   children,
 }: StepPageProps): ReactNode => (
   <>
-    <ScreenScroll contentContainerStyle={styles.page}>{children}</ScreenScroll>
+    <ScreenScroll>{children}</ScreenScroll>
     <ScreenFooter>
       {notice}
       <Button {...button} detail={useFormat().money(totalCents)} />
+      <DoubleTapShield />
     </ScreenFooter>
   </>
 );
-
-const styles = StyleSheet.create({page: {paddingTop: space.sm}});

@@ -15,7 +15,6 @@ export const OrderLineRow = ({line}: {line: OrderLine}): ReactNode => {
   const facts = [
     t('common:items', {count: line.qty}),
     line.freeQty > 0 && t('free', {count: line.freeQty}),
-    line.presentation,
     line.requiresPrescription && t('prescription'),
   ];
   return (
@@ -25,7 +24,7 @@ export const OrderLineRow = ({line}: {line: OrderLine}): ReactNode => {
         <View style={styles.words}>
           <AppText weight="semibold">{line.name}</AppText>
           <AppText variant="meta" color="secondary">
-            {facts.filter(Boolean).join(' · ')}
+            {`${line.presentation}\n${facts.filter(Boolean).join(' · ')}`.trim()}
           </AppText>
         </View>
         <AppText weight="medium">{money(line.qty * line.unitPriceCents)}</AppText>
@@ -44,5 +43,5 @@ const useStyles = createStyles(({isLargeText}) => ({
   body: isLargeText
     ? {flex: 1}
     : {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gutter},
-  words: {flexGrow: 1, flexShrink: 1},
+  words: isLargeText ? {} : {flex: 1},
 }));
