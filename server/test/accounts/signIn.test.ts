@@ -9,19 +9,42 @@ import {logIn, PASSWORD, signUp} from './support.ts';
 const server = useServer();
 const statusOf = async client => (await client.get('/me')).status;
 const pushTokensOf = async ({id}) =>
-  (await server.sql('SELECT token FROM push_tokens WHERE user_id = $1 ORDER BY 1', [id])).map(row => row.token);
+  (await server.sql('SELECT token FROM push_tokens WHERE user_id = $1 ORDER BY 1', [id])).map(
+    row => row.token,
+  );
 
 test('an e-mail is one account however it is typed', async () => {
-  const account = await signUp(server, {email: ' Ana@Example.COM ', language: 'en', role: 'operator'});
-  expect(account).toMatchObject({email: 'ana@example.com', role: 'customer', language: 'en', name: null, hasPassword: true});
+  const account = await signUp(server, {
+    email: ' Ana@Example.COM ',
+    language: 'en',
+    role: 'operator',
+  });
+  expect(account).toMatchObject({
+    email: 'ana@example.com',
+    role: 'customer',
+    language: 'en',
+    name: null,
+    hasPassword: true,
+  });
   expect((await logIn(server, 'ANA@example.com')).body.user.id).toBe(account.id);
-  expect(await server.post('/auth/register', {email: 'ana@EXAMPLE.com', password: PASSWORD, acceptsPrivacy: true})).toMatchObject({status: 409, body: {code: 'email_taken'}});
+  expect(
+    await server.post('/auth/register', {
+      email: 'ana@EXAMPLE.com',
+      password: PASSWORD,
+      acceptsPrivacy: true,
+    }),
+  ).toMatchObject({status: 409, body: {code: 'email_taken'}});
 });
 
 test('signing up needs consent and a long enough password', async () => {
   const form = {email: 'luis@example.com', password: PASSWORD, acceptsPrivacy: true};
-  expect((await server.post('/auth/register', {...form, acceptsPrivacy: false})).body.code).toBe('privacy_required');
-  expect(await server.post('/auth/register', {...form, password: 'corta'})).toMatchObject({status: 400, body: {details: [{field: 'password'}]}});
+  expect((await server.post('/auth/register', {...form, acceptsPrivacy: false})).body.code).toBe(
+    'privacy_required',
+  );
+  expect(await server.post('/auth/register', {...form, password: 'corta'})).toMatchObject({
+    status: 400,
+    body: {details: [{field: 'password'}]},
+  });
   expect((await logIn(server, form.email)).status).toBe(401);
 });
 
@@ -40,7 +63,9 @@ test('the database holds neither the password nor the token', async () => {
   const {id, token} = await signUp(server);
   const [row] = await server.sql(
     `SELECT password_hash, token_hash = sha256(convert_to($2, 'UTF8')) AS hashed
-     FROM users JOIN sessions ON user_id = users.id WHERE users.id = $1`, [id, token]);
+     FROM users JOIN sessions ON user_id = users.id WHERE users.id = $1`,
+    [id, token],
+  );
   expect(row).toEqual({password_hash: expect.stringMatching(/^\$argon2id\$/), hashed: true});
 });
 
@@ -69,7 +94,11 @@ test('a push token replaces the last one of its session, and moves to whoever se
 test('a session lasts while it is used, and ends after 60 idle days', async () => {
   const account = await signUp(server);
   await account.post('/push-tokens', {token: 'idle', platform: 'ios'});
-  for (const [days, status] of [[59, 200], [59, 200], [60, 401]]) {
+  for (const [days, status] of [
+    [59, 200],
+    [59, 200],
+    [60, 401],
+  ]) {
     server.clock.advance(days * DAY_MS);
     expect(await statusOf(account)).toBe(status);
   }
@@ -81,7 +110,11 @@ test('a session lasts while it is used, and ends after 60 idle days', async () =
 test('whoever signed up with an address first does not become its operator', async () => {
   const squatter = await signUp(server);
   const {email} = squatter;
-  await saveOperator(server.database.manager, {email, password: 'del mostrador'}, server.clock.now());
+  await saveOperator(
+    server.database.manager,
+    {email, password: 'del mostrador'},
+    server.clock.now(),
+  );
   expect([await statusOf(squatter), (await logIn(server, email)).status]).toEqual([401, 401]);
 
   const operator = server.as((await logIn(server, email, 'del mostrador')).body.token);
