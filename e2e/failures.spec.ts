@@ -1,13 +1,12 @@
 import {openOrders} from './support/checkoutScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
+import {failRequests, stallRequests, stubResponse} from './support/network.ts';
 
 const ORDERS_PAGE = '**/orders?page=1';
-const reply = fields => route =>
-  route.fulfill({headers: {'Access-Control-Allow-Origin': '*'}, ...fields});
 
 test('a call that gets no answer shows a skeleton, then Retry', async ({app, page, shop}) => {
   await app.open({as: await shop.customer()});
-  await page.route(ORDERS_PAGE, () => {});
+  await stallRequests(page, ORDERS_PAGE);
   await openOrders(app);
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
   await expect(app.text('The connection is too slow')).toBeVisible({timeout: 60_000});
@@ -22,7 +21,7 @@ test("a proxy's error page is an error, not an empty list or a sign-out", async 
   shop,
 }) => {
   await app.open({as: await shop.customer()});
-  await page.route(ORDERS_PAGE, reply({status: 502, body: '<h1>Bad gateway</h1>'}));
+  await failRequests(page, ORDERS_PAGE);
   await openOrders(app);
   await expect(app.text('The service is unavailable')).toBeVisible();
   await page.unrouteAll();
@@ -37,7 +36,7 @@ test('a screen that crashes is reported, and leaves a way back to the cart', asy
   consoleProblems,
 }) => {
   await app.open({as: await shop.customer({cart: [line(await shop.product(), 2)]})});
-  await page.route(ORDERS_PAGE, reply({json: {items: [{id: 'broken'}], total: 1, page: 1}}));
+  await stubResponse(page, ORDERS_PAGE, {json: {items: [{id: 'broken'}], total: 1, page: 1}});
   await openOrders(app);
   await app.button('Back to Home').click();
   await expect(app.tab('Cart')).toHaveAccessibleName('Cart, 2 items');

@@ -1,5 +1,5 @@
-import {AxeBuilder} from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import {expectNoAxeViolations} from './accessibility.ts';
 import {serveBuiltSite} from './builtSite.ts';
 import {test as base, expect} from './fixtures.ts';
 import {OPERATOR_LOGIN} from './shop.ts';
@@ -64,15 +64,7 @@ const createOffice = (page: Page, url: string) => {
       await page.waitForFunction(() =>
         document.getAnimations().every(({playState}) => playState !== 'running'),
       );
-      const {violations} = await new AxeBuilder({page})
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-        .analyze();
-      expect
-        .soft(
-          violations.map(({id, nodes}) => `${id}: ${nodes[0].html}`),
-          page.url(),
-        )
-        .toEqual([]);
+      await expectNoAxeViolations(page, page.url());
     },
   };
 };

@@ -12,6 +12,8 @@ export {START_TIME} from './devServer.ts';
 export type Phone = ReturnType<typeof createPhone>;
 
 type Fixtures = {
+  /** Set by `screenshots.config.ts`. */
+  savesScreenshots: boolean;
   shop: Awaited<ReturnType<typeof openShop>>;
   app: Phone;
   otherPhone: Phone;
@@ -34,6 +36,8 @@ const watchConsole = (context: BrowserContext, problems: string[]) => {
 const PER_WORKER = {scope: 'worker', timeout: 300_000} as const;
 
 export const test = base.extend<Fixtures, {databaseUrl: string; apiUrl: string}>({
+  savesScreenshots: [false, {option: true}],
+
   databaseUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {

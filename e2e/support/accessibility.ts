@@ -1,0 +1,13 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+
+/** Soft-asserts that axe finds no WCAG 2.1 A or AA violation. `label` names the page in a failure. */
+export const expectNoAxeViolations = async (page: Page, label: string) => {
+  const {violations} = await new AxeBuilder({page})
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    .analyze();
+  const descriptions = violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+  expect.soft(descriptions, label).toEqual([]);
+};

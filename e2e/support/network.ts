@@ -1,0 +1,17 @@
+import type {Page} from '@playwright/test';
+
+type UrlPattern = Parameters<Page['route']>[0];
+
+/** Answers matching requests with `response`, in place of the server. */
+export const stubResponse = (page: Page, urlPattern: UrlPattern, response) =>
+  page.route(urlPattern, route =>
+    route.fulfill({headers: {'Access-Control-Allow-Origin': '*'}, ...response}),
+  );
+
+/** Answers matching requests as a proxy does while the server is down. */
+export const failRequests = (page: Page, urlPattern: UrlPattern) =>
+  stubResponse(page, urlPattern, {status: 502, body: '<h1>Bad gateway</h1>'});
+
+/** Leaves matching requests pending. */
+export const stallRequests = (page: Page, urlPattern: UrlPattern) =>
+  page.route(urlPattern, () => {});
