@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**', 'e2e/**'];
+const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**', 'e2e/**', 'bench/app/**'];
 const LAYERS = ['app', 'screens', 'widgets', 'features', 'shared'];
 
 const noDev = {regex: '^(\\.\\.?/)+dev/', message: 'Only tests and benchmarks import dev/.'};
