@@ -4,17 +4,13 @@ import {
   fill,
   fillAddress,
   fillProfile,
+  openAddresses,
   press,
   signInWith,
   signUp,
 } from './support/accountForms.ts';
 import {expect, line, NATIONAL_ADDRESS, test, uniqueEmail} from './support/fixtures.ts';
-
-const openAddresses = async (app, customer) => {
-  await app.open({as: customer});
-  await app.tab('Account').click();
-  await press(app.page, 'Addresses');
-};
+import {failRequests} from './support/network.ts';
 
 const card = (page, name) => page.getByRole('group', {name});
 
@@ -119,11 +115,9 @@ test('an edit outlasts a lost connection and an expired session', async ({app, p
 });
 
 test('a list that fails to load offers Retry, and never looks empty', async ({app, page, shop}) => {
-  await page.route(`${shop.url}/addresses`, async route =>
-    route.fulfill({response: await route.fetch(), status: 500, json: {code: 'internal'}}),
-  );
+  await failRequests(page, `${shop.url}/addresses`);
   await openAddresses(app, await shop.customer());
-  await expect(app.text('Something went wrong on our side')).toBeVisible();
+  await expect(app.text('The service is unavailable')).toBeVisible();
   await page.unroute(`${shop.url}/addresses`);
   await press(page, 'Retry');
   await expect(card(page, 'Casa')).toBeVisible();

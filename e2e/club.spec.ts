@@ -1,7 +1,8 @@
 import {expireDuring, fillProfile, press, signInWith, signUp} from './support/accountForms.ts';
 import {card, expectBill, openCart} from './support/cartScreen.ts';
 import {expect, line, test, uniqueEmail} from './support/fixtures.ts';
-import {expectSaved, failRequests, openFromAccount} from './support/services.ts';
+import {failRequests} from './support/network.ts';
+import {expectSaved, openFromAccount} from './support/services.ts';
 
 const openClub = app => openFromAccount(app, 'Club Patli');
 const memberCard = app => app.page.getByTestId('member-card');
@@ -153,22 +154,30 @@ test('the card and progress show offline, where leaving fails and loses nothing'
   await expect(memberCard(app)).toContainText('Ana López');
 });
 
-test('a failed Join and failed progress can each be tried again', async ({app, page, shop}) => {
+test('a failed Join shows its error and can be retried', async ({app, page, shop}) => {
+  await failRequests(page, '**/membership');
   await app.open({as: await shop.customer()});
-  const mendJoin = await failRequests(page, /\/membership$/);
   await openClub(app);
   await press(page, 'Join for free');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await mendJoin();
+  await expect(page.getByRole('alert')).toContainText('The service is unavailable');
+
+  await page.unrouteAll();
   await press(page, 'Join for free');
   await expect(memberCard(app)).toContainText('Member since');
+});
 
-  const mendProgress = await failRequests(page, /\/membership/);
+test('progress that fails to load offers Retry and never looks empty', async ({
+  app,
+  page,
+  shop,
+}) => {
+  await failRequests(page, '**/membership*');
   await app.open({as: await shop.customer({member: true})});
   await openClub(app);
   await expect(app.button('Retry')).toBeVisible();
   await expect(app.text('Start a stamp card')).toBeHidden();
-  await mendProgress();
+
+  await page.unrouteAll();
   await press(page, 'Retry');
   await expect(app.text('Start a stamp card')).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import {press} from './support/accountForms.ts';
 import {expect, test} from './support/fixtures.ts';
+import {failRequests} from './support/network.ts';
 import {watchLinks} from './support/phoneLinks.ts';
-import {expectSaved, failRequests, openFromAccount, overrideSettings} from './support/services.ts';
+import {expectSaved, openFromAccount, overrideSettings} from './support/services.ts';
 
 const site = page => page.locator('iframe[title="Medical consultation"]');
 const siteHeading = page => site(page).contentFrame().getByRole('heading', {level: 1});
@@ -67,13 +68,13 @@ test('Help offers nothing that the shop has not set up', async ({app, page, shop
 });
 
 test('the answers stay when the contacts fail to load', async ({app, page, shop}) => {
-  const mend = await failRequests(page, `${shop.url}/settings`);
+  await failRequests(page, `${shop.url}/settings`);
   await app.open();
   await openFromAccount(app, 'Help');
   await press(page, 'Can I cancel an order?');
   await expect(app.text('until we start preparing it')).toBeVisible();
   await expect(app.button('Retry')).toBeVisible();
-  await mend();
+  await page.unrouteAll();
   await press(page, 'Retry');
   await expect(app.button(/^Call support/)).toBeVisible();
 });

@@ -1,22 +1,14 @@
-import {field, fill, openSignIn, press} from './support/accountForms.ts';
+import {field, fill, openSignIn, press, signInWithProvider} from './support/accountForms.ts';
 import {expect, test, uniqueEmail} from './support/fixtures.ts';
 import {resetPassword} from './support/outbox.ts';
-
-const continueWith = async (page, provider, {email, verified = true}) => {
-  await press(page, `Continue with ${provider}`);
-  const chooser = page.getByRole('dialog', {name: `${provider} test account`});
-  await chooser.getByLabel('E-mail').fill(email);
-  await chooser.getByLabel('Name').fill('Ana López');
-  await chooser.getByLabel('Verified address').setChecked(verified);
-  await chooser.getByRole('button', {name: 'OK'}).click();
-};
+import {overrideSettings} from './support/services.ts';
 
 for (const provider of ['Apple', 'Google']) {
   test(`a first sign-in with ${provider} asks for consent, then a mobile`, async ({app, page}) => {
     const email = uniqueEmail();
     await app.open();
     await openSignIn(app);
-    await continueWith(page, provider, {email});
+    await signInWithProvider(page, provider, {email});
 
     const consent = page.getByRole('dialog', {name: 'One more step'});
     await expect(consent.getByRole('button', {name: 'Create account'})).toBeDisabled();
@@ -43,7 +35,7 @@ test('a password set without proof stops working, and a new one is offered', asy
   const {email, password} = await shop.customer();
   await app.open();
   await openSignIn(app);
-  await continueWith(page, 'Google', {email});
+  await signInWithProvider(page, 'Google', {email});
   await expect(app.heading('We secured your account')).toBeVisible();
   expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
 
@@ -65,16 +57,12 @@ test('backing out says nothing, and an unverified e-mail joins no account', asyn
   await expect(app.button('Continue with Apple')).toBeEnabled();
   await expect(page.getByRole('alert')).toBeHidden();
 
-  await continueWith(page, 'Google', {email, verified: false});
+  await signInWithProvider(page, 'Google', {email, verified: false});
   await expect(page.getByRole('alert')).toHaveText('An account with this e-mail already exists');
 });
 
 test('what the server has not configured is not offered', async ({app, page, shop}) => {
-  await page.route(`${shop.url}/settings`, async route => {
-    const response = await route.fetch();
-    const json = {...(await response.json()), appleSignIn: false, passwordReset: false};
-    await route.fulfill({response, json});
-  });
+  await overrideSettings(page, shop, {appleSignIn: false, passwordReset: false});
   await app.open();
   await openSignIn(app);
   await expect(app.button('Continue with Google')).toBeVisible();

@@ -17,6 +17,15 @@ export const signInWith = async (page: Page, {email, password}) => {
   await press(page, 'Sign in');
 };
 
+export const signInWithProvider = async (page: Page, provider, {email, verified = true}) => {
+  await press(page, `Continue with ${provider}`);
+  const chooser = page.getByRole('dialog', {name: `${provider} test account`});
+  await chooser.getByLabel('E-mail').fill(email);
+  await chooser.getByLabel('Name').fill('Ana López');
+  await chooser.getByLabel('Verified address').setChecked(verified);
+  await chooser.getByRole('button', {name: 'OK'}).click();
+};
+
 export const signUp = async (page: Page, email: string) => {
   await page.getByRole('tab', {name: 'Create account'}).click();
   await fill(page, {'E-mail': email, Password: NEW_PASSWORD});
@@ -45,6 +54,12 @@ export const fillAddress = async (page: Page, fields = {}) => {
 export const openSignIn = async app => {
   await app.tab('Account').click();
   await press(app.page, 'Sign in or create account');
+};
+
+export const openAddresses = async (app, customer) => {
+  await app.open({as: customer});
+  await app.tab('Account').click();
+  await press(app.page, 'Addresses');
 };
 
 export const signOut = async app => {

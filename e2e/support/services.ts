@@ -5,12 +5,6 @@ export const openFromAccount = async (app, row: string) => {
   await app.button(new RegExp(`^${row}`)).click();
 };
 
-/** Makes the server fail at `url`, and gives the way to mend it. */
-export const failRequests = async (page: Page, url: string | RegExp) => {
-  await page.route(url, route => route.fulfill({status: 500, json: {code: 'internal'}}));
-  return () => page.unroute(url);
-};
-
 /** Waits until the replies kept for the next start hold `text`. */
 export const expectSaved = (page: Page, text: string) =>
   expect
