@@ -4,8 +4,8 @@ import {join} from 'node:path';
 import {build, preview} from 'vite';
 import {ROOT} from './devServer.ts';
 
-/** Makes the production build that a Vite config describes, and serves it on a free port. */
-export const serveBuiltSite = async (configPath: string) => {
+/** Makes the production build that a Vite config describes, and serves it with `headers`. */
+export const serveBuiltSite = async (configPath: string, headers = {}) => {
   const outDir = await mkdtemp(join(tmpdir(), 'patli-site-'));
   const config = {
     configFile: join(ROOT, configPath),
@@ -13,7 +13,7 @@ export const serveBuiltSite = async (configPath: string) => {
     build: {outDir, emptyOutDir: true},
   } as const;
   await build(config);
-  const site = await preview({...config, preview: {host: '127.0.0.1', port: 0}});
+  const site = await preview({...config, preview: {host: '127.0.0.1', port: 0, headers}});
   return {
     url: site.resolvedUrls.local[0],
     close: async () => {

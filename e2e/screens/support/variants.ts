@@ -31,7 +31,7 @@ export const VARIANTS = [
 ];
 
 /** Resolves once the DOM has had no mutation for 100 ms and every image has loaded. */
-const waitForStableLayout = async (page: Page) => {
+export const waitForStableLayout = async (page: Page) => {
   await page.evaluate(
     () =>
       new Promise<void>(resolve => {
