@@ -34,6 +34,22 @@ body {
   display: flex;
 }
 
+/* Yoga's defaults, which react-native-web applies to views but not to text, inputs or SVG. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
+:where(svg) {
+  position: relative;
+  flex-shrink: 0;
+}
+
+:where(input, textarea):where([dir='auto']) {
+  outline: none;
+}
+
 /* The safe area is measured on an element padded with env(safe-area-inset-*), which is 0 on a desktop. */
 .notch > [style*='safe-area-inset'] {
   padding: 47px 0 24px !important;

@@ -13,7 +13,6 @@ import {NO_HEADER, SCREEN_NAMES, Stack, stackScreen} from './routes';
 import {TabNavigator} from './TabNavigator';
 
 const OVER_TABS = SCREEN_NAMES.filter(name => !TABS.some(tab => tab === name));
-const UNTITLED = {enabled: false};
 
 export const RootNavigator = (): ReactNode => {
   const {colors, isDark} = useTheme();
@@ -26,11 +25,7 @@ export const RootNavigator = (): ReactNode => {
     [colors, isDark],
   );
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      documentTitle={UNTITLED}
-      onStateChange={dropAbandonedSignIn}>
+    <NavigationContainer ref={navigationRef} theme={theme} onStateChange={dropAbandonedSignIn}>
       <BottomSheetModalProvider>
         <OfflineFrame>
           <Stack.Navigator screenOptions={NO_HEADER}>

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.gutter,
   },
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   compact: {minHeight: size.target, paddingHorizontal: space.md},
   wrapping: {flexWrap: 'wrap', alignContent: 'center'},
   label: {flexShrink: 1, textAlign: 'center'},
-  leadingLabel: {flexGrow: 1, flexShrink: 1},
+  leadingLabel: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -9,14 +9,6 @@ type IconProps = {glyph: LucideIcon; color?: ColorName; fill?: ColorName; size?:
 export const Icon = memo(({glyph: Glyph, color = 'text', fill, size = sizes.icon}: IconProps) => {
   const {colors} = useTheme();
   return (
-    <Glyph
-      aria-hidden
-      color={colors[color]}
-      fill={fill ? colors[fill] : 'none'}
-      size={size}
-      style={rigid}
-    />
+    <Glyph aria-hidden color={colors[color]} fill={fill ? colors[fill] : 'none'} size={size} />
   );
 });
-
-const rigid = {flexShrink: 0, position: 'relative'} as const;

@@ -66,15 +66,13 @@ const useStyles = createStyles(({isLargeText}) => ({
     borderRadius: radius.control,
   },
   message: {
-    minWidth: 0,
     minHeight: size.target,
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: isLargeText ? '100%' : 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingVertical: 10,
   },
-  text: {flex: 1, minWidth: 0},
+  text: {flex: 1},
 }));

@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     columnGap: space.gutter,
     paddingHorizontal: space.md,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, maxWidth: '100%'},
 });

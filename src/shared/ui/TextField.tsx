@@ -115,7 +115,6 @@ const useStyles = createStyles(({colors, textScale}) => ({
   invalid: {borderColor: colors.error},
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: size.target,
     paddingLeft: 0,
     paddingRight: space.sm,
@@ -123,8 +122,6 @@ const useStyles = createStyles(({colors, textScale}) => ({
     color: colors.text,
     fontFamily: FONTS.regular,
     fontSize: TYPE.size * Math.min(textScale, TYPE.maxScale),
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {minHeight: 76, paddingVertical: space.gutter, textAlignVertical: 'top'},
 }));

@@ -70,9 +70,10 @@ const useStyles = createStyles(({isLargeText}) => ({
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: space.sm,
     paddingRight: space.gutter,
   },
   indented: {paddingLeft: space.gutter},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexShrink: 1},
 }));

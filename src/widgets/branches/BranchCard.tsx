@@ -115,7 +115,7 @@ const useStyles = createStyles(({colors}) => ({
   bones: {gap: space.gutter},
   place: {minHeight: size.target, justifyContent: 'center', gap: 2},
   headline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1, maxWidth: '100%'},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   action: {flexGrow: 1, flexShrink: 1},
 }));

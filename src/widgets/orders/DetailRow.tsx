@@ -38,7 +38,6 @@ const useStyles = createStyles(({isLargeText}) => ({
   },
   row: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: isLargeText ? '100%' : 0,
     flexDirection: 'row',
     alignItems: 'center',

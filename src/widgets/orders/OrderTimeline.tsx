@@ -95,5 +95,5 @@ const useStyles = createStyles(({colors}) => ({
     paddingTop: 1,
   },
   spaced: {paddingBottom: space.lg},
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexGrow: 1, maxWidth: '100%'},
 }));

@@ -32,7 +32,7 @@ export const TabButton = ({tab, isSelected, onPress}: TabButtonProps): ReactNode
       aria-label={count > 0 ? `${label}, ${t('items', {count})}` : label}
       onPress={onPress}
       style={styles.tab}>
-      <View>
+      <View style={styles.icon}>
         <Icon
           glyph={GLYPHS[tab]}
           size={24}
@@ -66,6 +66,8 @@ export const TabButton = ({tab, isSelected, onPress}: TabButtonProps): ReactNode
 
 const useStyles = createStyles(({colors}) => ({
   tab: {flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2},
+  // In a column, Yoga limits an absolute child to its parent's width, which truncates "99+".
+  icon: {flexDirection: 'row'},
   count: {
     position: 'absolute',
     top: -5,
