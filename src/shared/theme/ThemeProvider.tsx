@@ -6,6 +6,7 @@ import {DARK, LIGHT, type Palette} from './palette';
 export const TextScaleContext = createContext(1);
 
 export type Theme = Palette & {
+  /** The text size multiplier. It already includes the system's `fontScale`. */
   textScale: number;
   /** Text is so large for this screen that side-by-side parts should stack. */
   isLargeText: boolean;
@@ -17,9 +18,9 @@ const NARROWEST_ROW = 270;
 
 export const ThemeProvider = ({children}: {children: ReactNode}): ReactNode => {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
-  const textScale = use(TextScaleContext);
   const {width, fontScale} = useWindowDimensions();
-  const isLargeText = width / (fontScale * textScale) < NARROWEST_ROW;
+  const textScale = fontScale * use(TextScaleContext);
+  const isLargeText = width / textScale < NARROWEST_ROW;
   const theme = useMemo(
     () => ({...palette, textScale, isLargeText}),
     [palette, textScale, isLargeText],

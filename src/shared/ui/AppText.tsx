@@ -4,7 +4,7 @@ import type {ColorName} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
 import {FONTS, type FontWeight, TEXT_VARIANTS, type TextVariant} from '../theme/typography';
 
-type AppTextProps = TextProps & {
+type AppTextProps = Omit<TextProps, 'allowFontScaling'> & {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
@@ -21,6 +21,7 @@ export const AppText = ({
   weight,
   align,
   struck,
+  maxFontSizeMultiplier,
   style,
   children,
   ...rest
@@ -31,7 +32,8 @@ export const AppText = ({
 
   const look: TextStyle = {};
   if (type) {
-    const scale = Math.min(textScale, rest.maxFontSizeMultiplier ?? type.maxScale);
+    // Scaled here, because Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+    const scale = Math.min(textScale, maxFontSizeMultiplier ?? type.maxScale);
     look.fontFamily = FONTS[type.weight];
     look.fontSize = type.size * scale;
     look.lineHeight = type.line * scale;
@@ -42,7 +44,7 @@ export const AppText = ({
   if (struck) look.textDecorationLine = 'line-through';
 
   return (
-    <Text maxFontSizeMultiplier={type?.maxScale} {...rest} style={[look, style]}>
+    <Text {...rest} allowFontScaling={false} style={[look, style]}>
       {typeof children === 'object' ? (
         <InsideTextContext value>{children}</InsideTextContext>
       ) : (

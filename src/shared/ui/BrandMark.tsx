@@ -25,11 +25,7 @@ export const BrandMark = ({size = 30, color = 'onFill'}: BrandProps): ReactNode 
 export const Wordmark = ({size = 30, color = 'onFill'}: BrandProps): ReactNode => (
   <View accessible role="img" aria-label="Patli" style={styles.row}>
     <BrandMark size={size} color={color} />
-    <AppText
-      allowFontScaling={false}
-      weight="bold"
-      color={color}
-      style={{fontSize: size * 0.87, lineHeight: size * 1.1}}>
+    <AppText weight="bold" color={color} style={{fontSize: size * 0.87, lineHeight: size * 1.1}}>
       patli
     </AppText>
   </View>

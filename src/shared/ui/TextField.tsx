@@ -61,7 +61,7 @@ export const TextField = ({
         {prefix ? <AppText variant="label">{prefix}</AppText> : null}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={TYPE.maxScale}
+          allowFontScaling={false}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
           secureTextEntry={secureTextEntry && !isRevealed}

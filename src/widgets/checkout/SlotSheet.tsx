@@ -40,9 +40,8 @@ export const SlotSheet = ({address, heldId, onClose}: SlotSheetProps): ReactNode
   const [pickedDate, setPickedDate] = useState<CalendarDate>();
   const [isPickingDate, setPickingDate] = useState(false);
 
-  const {width, fontScale} = useWindowDimensions();
-  const nameDay =
-    width / fontScale / useTheme().textScale < FITS_TOMORROW ? format.date : format.day;
+  const {width} = useWindowDimensions();
+  const nameDay = width / useTheme().textScale < FITS_TOMORROW ? format.date : format.day;
 
   const slots = query.data ? slotOffers(query.data, words.now, words.timeZone) : [];
   const free = slots.filter(slot => slot.placesLeft > 0);

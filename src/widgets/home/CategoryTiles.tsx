@@ -2,7 +2,7 @@ import {CATEGORIES, type Category} from '@patli/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {CATEGORY_LOOKS} from '../../features/catalogue/categoryLooks';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
@@ -24,8 +24,7 @@ export const CategoryTiles = (): ReactNode => {
     category === 'dermocosmetic'
       ? navigation.navigate('Dermocosmetics')
       : navigation.navigate('Category', {category});
-  const minWidth =
-    NARROWEST_TILE * Math.min(useWindowDimensions().fontScale * useTheme().textScale, 2);
+  const minWidth = NARROWEST_TILE * Math.min(useTheme().textScale, 2);
   return (
     <View style={styles.tiles}>
       {TILES.map(category => {

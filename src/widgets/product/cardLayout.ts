@@ -12,11 +12,11 @@ const LARGE_SHELF_SHARE = 0.74;
 type CardLayout = {columns: number; shelfWidth: number; isStacked: boolean};
 
 export const useCardLayout = (): CardLayout => {
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const {isLargeText, textScale} = useTheme();
   return {
     columns: isLargeText ? 1 : 2,
     shelfWidth: isLargeText ? width * LARGE_SHELF_SHARE : SHELF_CARD,
-    isStacked: width / (fontScale * textScale) < NARROWEST_SCREEN,
+    isStacked: width / textScale < NARROWEST_SCREEN,
   };
 };
