@@ -4,6 +4,7 @@ import {App} from '../../App';
 import {chooseLanguage} from '../../src/features/localisation/language';
 import {TextScaleContext} from '../../src/shared/theme/ThemeProvider';
 import {createBrowserDevice} from '../devices/browserDevice';
+import './accessibilityStubs';
 import {previewSettings} from './previewSettings';
 
 declare global {

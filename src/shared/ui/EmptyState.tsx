@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../theme/metrics';
 import type {Hue} from '../theme/palette';
+import {useAnnouncement} from './announcements';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Illustration} from './Illustration';
@@ -29,6 +30,7 @@ export const EmptyState = ({
   secondaryAction,
   inline,
 }: EmptyStateProps): ReactNode => {
+  useAnnouncement(title);
   const content = (
     <View style={styles.content}>
       <Illustration glyph={icon} hue={hue} />

@@ -5,6 +5,7 @@ import {createStyles} from '../theme/createStyles';
 import {radius, size, space} from '../theme/metrics';
 import {type Tone, TONES} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
+import {useAnnouncement} from './announcements';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {type Action, TextButton} from './TextButton';
@@ -36,10 +37,10 @@ export const Notice = ({
   const styles = useStyles();
   const {colors} = useTheme();
   const {ink, tint} = TONES[tone];
+  useAnnouncement(tone === 'error' ? [title, text].filter(Boolean).join('\n') : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live={tone === 'error' ? 'polite' : undefined}
       style={[styles.notice, {backgroundColor: colors[tint]}, style]}>
       <View style={styles.message}>
         <Icon glyph={icon} color={ink} size={20} />

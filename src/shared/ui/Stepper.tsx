@@ -1,10 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {radius} from '../theme/metrics';
+import {useAnnouncement} from './announcements';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -20,6 +21,14 @@ type StepperProps = {
 export const Stepper = ({value, max, onChange, labels, style}: StepperProps): ReactNode => {
   const styles = useStyles();
   const removeLabel = value <= 1 ? labels.remove : undefined;
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? String(value) : undefined);
+
+  const changeValue = (nextValue: number): void => {
+    setWasPressed(true);
+    onChange(nextValue);
+  };
+
   return (
     <View style={[styles.pill, style]}>
       <IconButton
@@ -28,9 +37,9 @@ export const Stepper = ({value, max, onChange, labels, style}: StepperProps): Re
         color="link"
         iconSize={19}
         disabled={value <= 1 && !removeLabel}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <AppText aria-live="polite" variant="label" weight="bold" align="center" style={styles.value}>
+      <AppText variant="label" weight="bold" align="center" style={styles.value}>
         {value}
       </AppText>
       <IconButton
@@ -39,7 +48,7 @@ export const Stepper = ({value, max, onChange, labels, style}: StepperProps): Re
         color="link"
         iconSize={19}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,11 +16,12 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** Whatever can be tapped. It is a button unless given another role. */
-export const Touchable = ({wide, style, ...rest}: TouchableProps): ReactNode => {
+export const Touchable = ({wide, role = 'button', style, ...rest}: TouchableProps): ReactNode => {
   const isStill = useReducedMotion();
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not present it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...rest}
       style={({pressed}) => [
         style,

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {describeProblem} from '../../features/localisation/describeError';
 import {useFormat} from '../../features/localisation/useFormat';
 import {space} from '../../shared/theme/metrics';
+import {useAnnouncement} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 
@@ -13,10 +14,12 @@ export const NationalProgress = ({blockers}: {blockers: readonly Problem[]}): Re
   const {money} = useFormat();
   const shortfall = blockers.find(blocker => blocker.code === 'national_minimum');
   const minimum = t('national.minimum', {amount: money(NATIONAL_MINIMUM_CENTS)});
+  const status = shortfall ? describeProblem(shortfall) : t('national.reached');
+  useAnnouncement(status);
   return (
     <View style={styles.progress}>
-      <AppText aria-live="polite" weight="semibold" color={shortfall ? 'text' : 'success'}>
-        {shortfall ? describeProblem(shortfall) : t('national.reached')}
+      <AppText weight="semibold" color={shortfall ? 'text' : 'success'}>
+        {status}
       </AppText>
       <ProgressBar
         label={minimum}

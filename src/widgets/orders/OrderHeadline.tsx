@@ -7,6 +7,7 @@ import {useOrderHeadline} from '../../features/orders/useOrderHeadline';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import {TONES} from '../../shared/theme/palette';
+import {useAnnouncement} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
@@ -15,9 +16,10 @@ export const OrderHeadline = ({order}: {order: Order}): ReactNode => {
   const styles = useStyles();
   const {status, headline} = useOrderHeadline(order);
   const {icon, tone} = statusLook(order);
+  useAnnouncement(`${status}, ${headline}`);
   return (
     <HeroPanel style={styles.panel}>
-      <View accessible aria-live="polite" style={styles.words}>
+      <View accessible style={styles.words}>
         <AppText testID="order-status" weight="medium" color="onFill">
           {status}
         </AppText>

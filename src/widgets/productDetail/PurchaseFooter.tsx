@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {addToCart} from '../../features/cart/cartActions';
 import {usePrice} from '../../features/catalogue/usePrice';
 import {useSaleProblem} from '../../features/catalogue/useSaleProblem';
@@ -14,6 +14,7 @@ import {selectCartQty} from '../../features/redux/cartSlice';
 import {useAppSelector} from '../../features/redux/store';
 import {size, space} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeProvider';
+import {announceText} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
 import {Icon} from '../../shared/ui/Icon';
@@ -37,7 +38,7 @@ const AddControls = ({product, held}: {product: Product; held: number}): ReactNo
   const add = (): void => {
     const added = addToCart(product, qty);
     setWanted(1);
-    if (added > 0) AccessibilityInfo.announceForAccessibility(t('inCart', {qty: held + added}));
+    if (added > 0) announceText(t('inCart', {qty: held + added}));
   };
 
   return (

@@ -5,6 +5,7 @@ import Svg, {Path} from 'react-native-svg';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeProvider';
+import {useAnnouncement} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Spinner} from '../../shared/ui/Spinner';
 
@@ -35,6 +36,8 @@ export const Viewfinder = ({isLookingUp}: {isLookingUp: boolean}): ReactNode => 
   const width = Math.min(useWindowDimensions().width - 3 * space.xl, WIDEST);
   const height = Math.round(width * 0.6);
   const outline = corners(width, height);
+  const status = t(isLookingUp ? 'lookingUp' : 'aim');
+  useAnnouncement(status);
 
   return (
     <>
@@ -64,8 +67,8 @@ export const Viewfinder = ({isLookingUp}: {isLookingUp: boolean}): ReactNode => 
         <View style={styles.shade} />
       </View>
       <View style={[styles.shade, styles.below]}>
-        <AppText aria-live="polite" variant="item" weight="medium" color="onFill" align="center">
-          {t(isLookingUp ? 'lookingUp' : 'aim')}
+        <AppText variant="item" weight="medium" color="onFill" align="center">
+          {status}
         </AppText>
         <View style={styles.wait}>{isLookingUp && <Spinner color="onFill" />}</View>
       </View>

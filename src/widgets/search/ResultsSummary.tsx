@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ProductList} from '../../features/api/productPages';
 import {space} from '../../shared/theme/metrics';
+import {useAnnouncement} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Notice} from '../../shared/ui/Notice';
 
@@ -20,14 +21,19 @@ export const ResultsSummary = ({
   const count = totalIsCapped
     ? t('offers:manyProducts', {total})
     : t('offers:products', {count: total});
+  const correction =
+    correctedQuery && total > 0 ? t('corrected.title', {query: correctedQuery}) : undefined;
+  useAnnouncement(correction);
+  useAnnouncement(total > 0 ? count : undefined);
+
   return (
-    <View aria-live="polite" style={styles.summary}>
-      {correctedQuery && total > 0 ? (
+    <View style={styles.summary}>
+      {correction ? (
         <Notice
           stacked
           tone="warning"
           icon={SpellCheck}
-          title={t('corrected.title', {query: correctedQuery})}
+          title={correction}
           text={t('corrected.text', {query: typed})}
         />
       ) : null}

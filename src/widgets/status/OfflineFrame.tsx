@@ -6,6 +6,7 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import {useIsOnline} from '../../features/api/http/connection';
 import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
+import {useAnnouncement} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
 
@@ -16,13 +17,11 @@ export const OfflineFrame = ({children}: {children: ReactNode}): ReactNode => {
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const insetsBelow = useMemo(() => (isOnline ? insets : {...insets, top: 0}), [insets, isOnline]);
+  useAnnouncement(isOnline ? undefined : t('offline'));
   return (
     <View style={styles.frame}>
       {!isOnline && (
-        <View
-          testID="offline-banner"
-          aria-live="polite"
-          style={[styles.banner, {paddingTop: insets.top + space.xs}]}>
+        <View testID="offline-banner" style={[styles.banner, {paddingTop: insets.top + space.xs}]}>
           <Icon glyph={WifiOff} color="onFill" size={16} />
           <AppText variant="meta" weight="semibold" color="onFill" maxFontSizeMultiplier={1.5}>
             {t('offline')}

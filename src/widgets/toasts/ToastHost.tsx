@@ -2,13 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {hideToast, useCurrentToast} from '../../features/toasts/toasts';
 import {createStyles} from '../../shared/theme/createStyles';
 import {motion, radius, size, space} from '../../shared/theme/metrics';
+import {announceText} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
 import {TextButton} from '../../shared/ui/TextButton';
@@ -31,7 +32,7 @@ export const ToastHost = (): ReactNode => {
   }));
 
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+    if (toast) announceText(toast.text);
   }, [toast]);
 
   return (
