@@ -1,10 +1,10 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {type ReactNode, useMemo} from 'react';
 import {navigationRef} from '../features/navigation/navigationRef';
 import {TABS} from '../features/navigation/routes';
 import {dropAbandonedSignIn} from '../features/session/signInFlow';
 import {useTheme} from '../shared/theme/ThemeProvider';
+import {SheetProvider} from '../shared/ui/SheetProvider';
 import {OfflineFrame} from '../widgets/status/OfflineFrame';
 import {ToastHost} from '../widgets/toasts/ToastHost';
 import {BackgroundWork} from './BackgroundWork';
@@ -26,14 +26,14 @@ export const RootNavigator = (): ReactNode => {
   );
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onStateChange={dropAbandonedSignIn}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <OfflineFrame>
           <Stack.Navigator screenOptions={NO_HEADER}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {OVER_TABS.map(stackScreen)}
           </Stack.Navigator>
         </OfflineFrame>
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
       <BackgroundWork />
       <OrderWork />

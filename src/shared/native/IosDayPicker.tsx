@@ -19,6 +19,7 @@ export const IosDayPicker = (props: DayPickerProps): ReactNode => {
       <View style={[styles.scrim, {backgroundColor: colors.scrim}]}>
         <Pressable accessible={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View
+          accessibilityViewIsModal
           onAccessibilityEscape={onDismiss}
           style={[styles.panel, {backgroundColor: colors.surface}]}>
           <DateTimePicker

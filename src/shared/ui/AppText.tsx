@@ -1,4 +1,4 @@
-import {createContext, type ReactNode, use} from 'react';
+import {createContext, type ReactNode, type Ref, use} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import type {ColorName} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
@@ -10,6 +10,7 @@ type AppTextProps = Omit<TextProps, 'allowFontScaling'> & {
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
   struck?: boolean;
+  ref?: Ref<Text>;
 };
 
 const InsideTextContext = createContext(false);

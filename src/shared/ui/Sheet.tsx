@@ -5,15 +5,17 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Platform, View} from 'react-native';
+import {AccessibilityInfo, BackHandler, Keyboard, Platform, type Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../theme/createStyles';
 import {motion, radius, space} from '../theme/metrics';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useHiddenBackground} from './SheetProvider';
 
 type SheetProps = {
   title: string;
@@ -51,11 +53,16 @@ const OpenSheet = ({title, onClose, trailing, footer, children}: SheetProps): Re
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const heading = useRef<Text>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  useHiddenBackground();
 
   useEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
+    // Unmounting alone leaves a sheet on screen if its opening animation has not started.
+    return () => sheet?.dismiss();
   }, []);
 
   useEffect(() => {
@@ -66,6 +73,12 @@ const OpenSheet = ({title, onClose, trailing, footer, children}: SheetProps): Re
     });
     return () => back.remove();
   }, [onClose]);
+
+  const focusHeading = (snapIndex: number): void => {
+    if (snapIndex === 0 && heading.current) {
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }
+  };
 
   return (
     <BottomSheetModal
@@ -80,17 +93,18 @@ const OpenSheet = ({title, onClose, trailing, footer, children}: SheetProps): Re
       backdropComponent={Scrim}
       backgroundComponent={Ground}
       handleComponent={Grip}
+      onChange={focusHeading}
       // It also fires after sliding out once unmounted, when the owner may have opened a new one.
       onDismiss={() => modal.current && onClose()}>
       <View
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.dialog}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText ref={heading} role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
             {trailing}
@@ -116,9 +130,14 @@ const OpenSheet = ({title, onClose, trailing, footer, children}: SheetProps): Re
   );
 };
 
-/** The one bottom sheet. It fits its content, and Android's Back closes it first. */
-export const Sheet = ({visible, ...sheet}: SheetProps & {visible: boolean}): ReactNode =>
-  visible && <OpenSheet {...sheet} />;
+/**
+ * The one bottom sheet. It fits its content, and Android's Back closes it first.
+ * It renders above every screen, so it hides while its own screen is unfocused.
+ */
+export const Sheet = ({visible, ...sheet}: SheetProps & {visible: boolean}): ReactNode => {
+  const isFocused = useIsFocused();
+  return visible && isFocused && <OpenSheet {...sheet} />;
+};
 
 const useStyles = createStyles(({colors}) => ({
   scrim: {backgroundColor: colors.scrim},

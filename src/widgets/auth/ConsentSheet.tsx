@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../shared/ui/AppText';
@@ -12,9 +12,8 @@ export const ConsentSheet = ({provider, onAccept, onClose}: ConsentSheetProps): 
   const {t} = useTranslation('auth');
   const navigation = useNavigation();
   const [isAccepted, setAccepted] = useState(false);
-  // A sheet lies over every screen, so it steps aside while the notice is being read.
   return (
-    <Sheet visible={useIsFocused()} title={t('consent.title')} onClose={onClose}>
+    <Sheet visible title={t('consent.title')} onClose={onClose}>
       <AppText variant="item" weight="regular" color="secondary">
         {t('consent.text', {provider})}
       </AppText>
