@@ -17,7 +17,7 @@ export const ConsultationScreen = ({navigation}: ScreenProps<'Consultation'>): R
   // Held apart from the settings, so that nothing the server says later can cut a call off.
   const [openUrl, setOpenUrl] = useState<string | null>(null);
   return (
-    <Screen>
+    <Screen ground={openUrl ? 'surface' : 'canvas'}>
       <ScreenHeader attached={openUrl !== null} title={t('account:consultation')} />
       {openUrl ? (
         <ConsultationSite url={openUrl} />

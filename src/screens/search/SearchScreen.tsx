@@ -30,13 +30,14 @@ export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const {text, query, type, enter} = useSearchText();
   const [filter, setFilter] = useState(UNFILTERED);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   // A filter that is out of sight must not narrow the next search.
   if (query === null && filter !== UNFILTERED) setFilter(UNFILTERED);
 
   useEffect(() => {
     enter(params?.query ?? '');
     setFilter(UNFILTERED);
-    if (params?.focus) field.current?.focus();
+    if (params?.focus) setFocusRequestCount(count => count + 1);
   }, [params, enter]);
 
   useEffect(() => navigation.addListener('blur', () => field.current?.blur()), [navigation]);
@@ -57,6 +58,9 @@ export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'
     <Screen>
       <Card attached style={[styles.finders, {paddingTop: top + space.sm}]}>
         <TextField
+          // focus() can run before this tab is attached to the window. autoFocus waits for that.
+          key={focusRequestCount}
+          autoFocus={focusRequestCount > 0}
           ref={field}
           hideLabel
           role="searchbox"

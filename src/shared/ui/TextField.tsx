@@ -48,6 +48,9 @@ export const TextField = ({
   const [isRevealed, setRevealed] = useState(false);
   // A sheet rises above the keyboard only when it knows that the focus is inside it.
   const sheetKeyboard = useBottomSheetInternal(true)?.animatedKeyboardState;
+  const {returnKeyType} = input;
+  const keypadAction =
+    returnKeyType === 'next' || returnKeyType === 'search' ? returnKeyType : 'done';
 
   return (
     <View style={[styles.field, style]}>
@@ -65,6 +68,8 @@ export const TextField = ({
           placeholderTextColor={colors.secondary}
           cursorColor={colors.accent}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS's number pads have no return key. React Native adds a button, in English by default.
+          inputAccessoryViewButtonLabel={t(`keypad.${keypadAction}`)}
           {...input}
           onFocus={event => {
             const {target} = event.nativeEvent;

@@ -2,7 +2,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {ApiError} from '../../features/api/http/apiError';
 import {resolveUrl} from '../../features/api/http/client';
 import {useIsOnline} from '../../features/api/http/connection';
@@ -12,7 +11,6 @@ import {useLanguage} from '../../features/localisation/language';
 import {space} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Notice} from '../../shared/ui/Notice';
-import {useBottomInset} from '../../shared/ui/useBottomInset';
 import {FailureState} from '../status/FailureState';
 import {HostedPage} from '../status/HostedPage';
 import {QueryState} from '../status/QueryState';
@@ -30,7 +28,6 @@ export const CardForm = ({amountCents, onToken, onCancel}: CardFormProps): React
   const {isLargeText} = useTheme();
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const marginBottom = useBottomInset();
   const settings = useSettings();
 
   const receive = (text: string): void => {
@@ -43,30 +40,28 @@ export const CardForm = ({amountCents, onToken, onCancel}: CardFormProps): React
     <QueryState query={settings} skeleton={<OptionsSkeleton />}>
       {({cardFormUrl}) =>
         cardFormUrl ? (
-          <KeyboardAvoidingView behavior="padding" style={[styles.fill, {marginBottom}]}>
-            <HostedPage
-              url={resolveUrl(cardFormUrl, {language, amountCents})}
-              title={t('card.title')}
-              note={
-                !isLargeText && (
-                  <Notice
-                    tone="success"
-                    icon={ShieldCheck}
-                    text={t('card.private')}
-                    style={styles.notice}
-                  />
-                )
-              }
-              skeleton={<OptionsSkeleton />}
-              renderFailure={retry => (
-                <FailureState
-                  error={new ApiError(isOnline ? 'unavailable' : 'offline')}
-                  onRetry={retry}
+          <HostedPage
+            url={resolveUrl(cardFormUrl, {language, amountCents})}
+            title={t('card.title')}
+            note={
+              !isLargeText && (
+                <Notice
+                  tone="success"
+                  icon={ShieldCheck}
+                  text={t('card.private')}
+                  style={styles.notice}
                 />
-              )}
-              onMessage={receive}
-            />
-          </KeyboardAvoidingView>
+              )
+            }
+            skeleton={<OptionsSkeleton />}
+            renderFailure={retry => (
+              <FailureState
+                error={new ApiError(isOnline ? 'unavailable' : 'offline')}
+                onRetry={retry}
+              />
+            )}
+            onMessage={receive}
+          />
         ) : (
           <FailureState error={new ApiError('card_unavailable')} onRetry={settings.refetch} />
         )
@@ -75,4 +70,4 @@ export const CardForm = ({amountCents, onToken, onCancel}: CardFormProps): React
   );
 };
 
-const styles = StyleSheet.create({fill: {flex: 1}, notice: {marginHorizontal: space.md}});
+const styles = StyleSheet.create({notice: {marginHorizontal: space.md}});

@@ -3,23 +3,19 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useIsOnline} from '../../features/api/http/connection';
 import {visitTo} from '../../features/contact/handOffs';
-import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Notice} from '../../shared/ui/Notice';
-import {useBottomInset} from '../../shared/ui/useBottomInset';
 import {useHandOff} from '../contact/useHandOff';
 import {HostedPage} from '../status/HostedPage';
 import {ConsultationSkeleton} from './ConsultationSkeleton';
 
 export const ConsultationSite = ({url}: {url: string}): ReactNode => {
   const {t} = useTranslation(['help', 'account', 'common']);
-  const styles = useStyles();
   const isOnline = useIsOnline();
-  const paddingBottom = useBottomInset();
   const {handOff, fallbackSheet} = useHandOff();
 
   const renderFailure = (retry: () => void): ReactNode => {
@@ -48,7 +44,7 @@ export const ConsultationSite = ({url}: {url: string}): ReactNode => {
   };
 
   return (
-    <View style={[styles.page, {paddingBottom}]}>
+    <>
       <HostedPage
         allowsCalls
         url={url}
@@ -65,11 +61,10 @@ export const ConsultationSite = ({url}: {url: string}): ReactNode => {
         renderFailure={renderFailure}
       />
       {fallbackSheet}
-    </View>
+    </>
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
-  page: {flex: 1, backgroundColor: colors.surface},
+const styles = StyleSheet.create({
   note: {marginHorizontal: space.gutter, marginBottom: space.sm},
-}));
+});
