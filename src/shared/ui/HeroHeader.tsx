@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {Platform, type StyleProp, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Path} from 'react-native-svg';
 import {createStyles} from '../theme/createStyles';
@@ -10,6 +10,8 @@ import {TitleBar, type TitleBarProps} from './TitleBar';
 import {Touchable} from './Touchable';
 
 const CURVE = 18;
+/** Covers the gap that opens above the header while an iOS list bounces. */
+const OVERSCROLL_HEIGHT = 480;
 
 type HeroHeaderProps = Partial<TitleBarProps> & {children?: ReactNode};
 
@@ -20,6 +22,11 @@ export const HeroHeader = ({title, children, ...bar}: HeroHeaderProps): ReactNod
   const {top} = useSafeAreaInsets();
   return (
     <View style={[styles.hero, {paddingTop: top}]}>
+      {Platform.OS === 'ios' && (
+        <View style={styles.overscroll}>
+          <Gradient colors={gradients.hero.slice(0, 2)} direction="horizontal" />
+        </View>
+      )}
       <Gradient colors={gradients.hero} />
       <View style={styles.curve}>
         <Backdrop>
@@ -48,6 +55,13 @@ export const HeroPanel = ({onPress, style, children}: HeroPanelProps): ReactNode
 
 const useStyles = createStyles(({colors, gradients}) => ({
   hero: {paddingBottom: CURVE + 14, backgroundColor: gradients.hero[0]},
+  overscroll: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -OVERSCROLL_HEIGHT,
+    height: OVERSCROLL_HEIGHT,
+  },
   curve: {position: 'absolute', left: 0, right: 0, bottom: -1, height: CURVE + 1},
   content: {gap: 10, paddingHorizontal: space.md},
   panel: {

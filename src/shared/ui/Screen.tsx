@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {createContext, type ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import type {ColorName} from '../theme/palette';
 import {useTheme} from '../theme/ThemeProvider';
@@ -11,16 +11,19 @@ type ScreenProps = {
   children: ReactNode;
 };
 
+/** The enclosing Screen's `darkTop`. */
+export const DarkTopContext = createContext(false);
+
 const FocusedStatusBar = ({isLight}: {isLight: boolean}): ReactNode =>
   useIsFocused() && <StatusBar barStyle={isLight ? 'light-content' : 'dark-content'} />;
 
 /** The root of every route: a header, then content, then an optional ScreenFooter. */
-export const Screen = ({darkTop, ground = 'canvas', children}: ScreenProps): ReactNode => {
+export const Screen = ({darkTop = false, ground = 'canvas', children}: ScreenProps): ReactNode => {
   const {colors, isDark} = useTheme();
   return (
     <View style={[styles.screen, {backgroundColor: colors[ground]}]}>
       <FocusedStatusBar isLight={darkTop || isDark} />
-      {children}
+      <DarkTopContext value={darkTop}>{children}</DarkTopContext>
     </View>
   );
 };
