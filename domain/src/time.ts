@@ -1,5 +1,6 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {resolveTimeZone} from './timeZones.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -15,14 +16,20 @@ export type Weekday = (typeof WEEKDAYS)[number];
 export type CalendarDate = string;
 
 export const dateInZone = (instant: number, timeZone: string = SHOP_TIME_ZONE): CalendarDate =>
-  formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  formatInTimeZone(instant, resolveTimeZone(timeZone), 'yyyy-MM-dd');
+
+/** The time of day in `timeZone`, written H:mm. `instant` is in milliseconds or ISO 8601. */
+export const formatClockTime = (
+  instant: number | string,
+  timeZone: string = SHOP_TIME_ZONE,
+): string => formatInTimeZone(instant, resolveTimeZone(timeZone), 'H:mm');
 
 /** The instant at which clocks in `timeZone` show `date` and `clock` (HH:mm). */
 export const instantInZone = (
   date: CalendarDate,
   clock: string,
   timeZone: string = SHOP_TIME_ZONE,
-): number => fromZonedTime(`${date}T${clock}:00`, timeZone).getTime();
+): number => fromZonedTime(`${date}T${clock}:00`, resolveTimeZone(timeZone)).getTime();
 
 export const shiftDate = (date: CalendarDate, days: number): CalendarDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

@@ -1,12 +1,11 @@
 import {
   type CalendarDate,
   dateInZone,
+  formatClockTime,
   formatMoney,
   type Language,
   shiftDate,
-  SHOP_TIME_ZONE,
 } from '@patli/domain';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
@@ -47,15 +46,14 @@ export const createFormat = (language: Language): Format => {
   const t = i18n.getFixedT(language);
   const dateOf = (instant: Instant, timeZone?: string): CalendarDate =>
     dateInZone(new Date(instant).getTime(), timeZone);
-  const time: Format['time'] = (instant, timeZone = SHOP_TIME_ZONE) =>
-    formatInTimeZone(instant, timeZone, 'H:mm');
   const calendarDate: Format['calendarDate'] = (date, style) =>
     format(parseISO(date), DATE_STYLES[style][language], {locale: LOCALES[language]});
 
   return {
     money: cents => formatMoney(cents, language),
-    time,
-    timeRange: ({start, end}, timeZone) => `${time(start, timeZone)} – ${time(end, timeZone)}`,
+    time: formatClockTime,
+    timeRange: ({start, end}, timeZone) =>
+      `${formatClockTime(start, timeZone)} – ${formatClockTime(end, timeZone)}`,
     date: (instant, style, timeZone) => calendarDate(dateOf(instant, timeZone), style),
     calendarDate,
     day: (instant, style, timeZone) => {
