@@ -11,6 +11,7 @@ export const BALANCE_SQL = `
 type Earning = RewardBalance &
   RewardTerms & {userId: string; productId: string; ruleId: string; paidUnits: number};
 
+// The lock serializes a delivery with `convertCompletedCounts` for the same rule.
 const EARNINGS = statement<Earning>(`
   SELECT o.user_id AS "userId", line.product_id AS "productId", rule.id AS "ruleId",
     rule.buy_qty AS "buyQty", rule.free_qty AS "freeQty", line.qty - line.free_qty AS "paidUnits",
@@ -21,12 +22,18 @@ const EARNINGS = statement<Earning>(`
   JOIN reward_rules rule ON rule.product_id = line.product_id AND rule.active
   LEFT JOIN reward_progress progress
     ON progress.user_id = o.user_id AND progress.product_id = line.product_id
-  WHERE o.id = $1`);
+  WHERE o.id = $1
+  FOR SHARE OF rule`);
 
 const SHIFT_FREE_UNITS = statement(`
   UPDATE reward_progress progress SET free_available = free_available + $2 * line.free_qty
   FROM orders o JOIN order_lines line ON line.order_id = o.id AND line.free_qty > 0
   WHERE o.id = $1 AND progress.user_id = o.user_id AND progress.product_id = line.product_id`);
+
+const CONVERT_COMPLETED_COUNTS = statement(`
+  UPDATE reward_progress
+  SET free_available = free_available + units_counted / $2 * $3, units_counted = units_counted % $2
+  WHERE rule_id = $1 AND units_counted >= $2`);
 
 export const spendFreeUnits = (tx: Transaction, orderId: string): Promise<unknown> =>
   tx.query(SHIFT_FREE_UNITS, [orderId, -1]);
@@ -42,3 +49,9 @@ export const creditDelivery = async (tx: Transaction, orderId: string): Promise<
   });
   await tx.manager.upsert(RewardProgressEntity, progress, ['userId', 'productId']);
 };
+
+/** Turns counts that a lowered `buyQty` has completed into free units. The caller locks the rule. */
+export const convertCompletedCounts = (
+  tx: Transaction,
+  {id, buyQty, freeQty}: RewardTerms & {id: string},
+): Promise<unknown> => tx.query(CONVERT_COMPLETED_COUNTS, [id, buyQty, freeQty]);

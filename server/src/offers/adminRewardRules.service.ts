@@ -11,6 +11,7 @@ import {namedProduct, productLabel, whereProductMatches} from '../catalogue/prod
 import {adminList, type AdminListOptions} from '../database/adminList.ts';
 import {Database} from '../database/database.service.ts';
 import {ApiError, type Caller, found} from '../http/index.ts';
+import {convertCompletedCounts} from '../membership/rewardLedger.ts';
 import {RewardRuleEntity} from './rewardRule.entity.ts';
 
 const subject = 'reward-rules';
@@ -77,6 +78,7 @@ export class AdminRewardRulesService {
         });
       }
       await tx.manager.save(RewardRuleEntity, after);
+      if (after.active) await convertCompletedCounts(tx, after);
       await this.audit.record(tx, operator, {subject, subjectId: id, before, after});
     });
     return this.get(id);

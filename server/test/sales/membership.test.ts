@@ -85,6 +85,29 @@ it('keeps earned units when a rule ends, and when another follows it', async () 
   });
 });
 
+it('converts a count of 3 into 1 free unit and a count of 1 when buyQty drops to 2', async () => {
+  const product = await shop.rewardedProduct();
+  const member = await shop.member(product, {unitsCounted: 3});
+  await ok(shop.operator.patch(`/admin/reward-rules/${product.rule.id}`, {buyQty: 2}));
+  expect(await member.reward(product)).toMatchObject({unitsCounted: 1, freeAvailable: 1});
+});
+
+it('credits each unit once when buyQty drops during deliveries', async () => {
+  const product = await shop.rewardedProduct({buyQty: 10});
+  const members = await atOnce(10, () => shop.member(product, {unitsCounted: 3}));
+  const orders = await atOnce(10, async index =>
+    shop.advanceTo(await members[index].order([line(product, 2)]), 'out_for_delivery'),
+  );
+  await atOnce(10, async index => {
+    if (index === 3)
+      await ok(shop.operator.patch(`/admin/reward-rules/${product.rule.id}`, {buyQty: 2}));
+    await ok(shop.move(orders[index], 'delivered'));
+  });
+  for (const member of members) {
+    expect(await member.reward(product)).toMatchObject({unitsCounted: 1, freeAvailable: 2});
+  }
+});
+
 it("lists 100 rewards at most, the member's own first", async () => {
   const others = await addProducts(shop.server, Array(105).fill({name: 'Aspirina'}));
   await Promise.all(others.map(({id}) => addRewardRule(shop.server, {productId: id})));
