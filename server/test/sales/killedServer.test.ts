@@ -1,29 +1,11 @@
-import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {MINUTE_MS} from '@patli/domain';
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it} from 'vitest';
 import {createClient} from '../support/client.ts';
+import {forkHangingServer} from '../support/forkHangingServer.ts';
 import {CARD, keyed, line, ok, useShop} from '../support/shop.ts';
 
 const shop = useShop();
-
-const startProcess = async now => {
-  const child = fork(
-    new URL('../support/mortalServer.ts', import.meta.url),
-    [shop.server.databaseUrl, String(now)],
-    {
-      execArgv: ['--import', new URL('../../../dev/register.js', import.meta.url).href],
-    },
-  );
-  const exited = once(child, 'exit');
-  const kill = async () => {
-    child.kill('SIGKILL');
-    await exited;
-  };
-  onTestFinished(kill);
-  const [url] = await once(child, 'message');
-  return {child, url, kill};
-};
 
 it('confirms with one capture each, after a restart, a lost reply and a killed payment', async () => {
   const shopper = await shop.shopper();
@@ -32,7 +14,7 @@ it('confirms with one capture each, after a restart, a lost reply and a killed p
   await ok(shopper.pay(lost, 'tok_lost_reply'));
   await shop.server.app.close();
 
-  let instance = await startProcess(shop.clock.now());
+  let instance = await forkHangingServer(shop.server.databaseUrl, shop.clock.now());
   const client = createClient(() => instance.url, shopper.token);
   const pay = () =>
     client.post(`/orders/${killed.id}/pay`, {cardToken: 'tok_approved'}, keyed('key'));
@@ -41,7 +23,7 @@ it('confirms with one capture each, after a restart, a lost reply and a killed p
   await instance.kill();
   expect(await interrupted).toBe('no reply');
 
-  instance = await startProcess(shop.clock.now() + MINUTE_MS);
+  instance = await forkHangingServer(shop.server.databaseUrl, shop.clock.now() + MINUTE_MS);
   for (const order of [lost, killed]) {
     await expect
       .poll(() => ok(client.get(`/orders/${order.id}`)))

@@ -1,5 +1,5 @@
-// A server in a process of its own. It tells its parent its address, and then of each capture,
-// which it never lives to record.
+// A child process whose card processor never answers. It sends its URL over IPC, then one message
+// for each charge (after the capture) and each refund (before any money moves).
 import {openLedger} from '../../../dev/server/payments/ledger.ts';
 import {createProcessor} from '../../../dev/server/payments/processor.ts';
 import {readConfig} from '../../src/config.ts';
@@ -13,11 +13,16 @@ const charge = async request => {
   return new Promise(() => {});
 };
 
+const refund = request => {
+  process.send(request);
+  return new Promise(() => {});
+};
+
 const app = await createServer({
   config,
   adapters: {
     clock: {now: () => Number(process.argv[3])},
-    cardProcessor: {...standIn, charge},
+    cardProcessor: {...standIn, charge, refund},
     pushSender: null,
     mailer: null,
     identityProviders: {apple: null, google: null},
