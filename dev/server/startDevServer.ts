@@ -3,7 +3,7 @@ import {createServer} from '../../server/src/createServer.ts';
 import {withConnectionAdvice} from '../../server/src/database/connectionAdvice.ts';
 import {Database} from '../../server/src/database/database.service.ts';
 import type {Environment} from '../../server/src/environment.ts';
-import {listen} from '../../server/src/listen.ts';
+import {initializeApp, listen} from '../../server/src/listen.ts';
 import {seedShop} from '../seed/seedShop.ts';
 import {consultationSite} from './consultationSite.ts';
 import {createDatabaseIfMissing} from './databases.ts';
@@ -15,7 +15,7 @@ import {createOutbox} from './outbox.ts';
 import {createPaymentStandIn} from './payments/index.ts';
 import {createPushStandIn} from './push.ts';
 
-export type DevServer = {url: string; close: () => Promise<void>};
+type DevServer = {url: string; close: () => Promise<void>};
 
 /** The real server with stand-ins and seed data. `overrides` win over the environment. */
 export const startDevServer = async (overrides: Environment = {}): Promise<DevServer> => {
@@ -46,7 +46,7 @@ export const startDevServer = async (overrides: Environment = {}): Promise<DevSe
     standIn.routes(fastify);
   }
 
-  await app.init();
+  await initializeApp(app);
   await seedShop(app);
   const url = await listen(app, config);
   await consultationSite.pointSettingAt(app.get(Database).manager, url);

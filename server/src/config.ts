@@ -31,11 +31,17 @@ const origin = z
   .url({protocol: /^https?$/, error: 'must list origins such as https://shop.example.com'})
   .transform(url => new URL(url).origin);
 
-const variablesSchema = z.object({
-  DATABASE_URL: z.url({
+const databaseUrl = z
+  .url({
     protocol: /^postgres(ql)?$/,
-    error: 'must be an address such as postgres://user:password@host:5432/patli',
-  }),
+    abort: true,
+    error:
+      'must be a URL such as postgres://user:password@host:5432/patli, with the password percent-encoded',
+  })
+  .refine(url => new URL(url).pathname.length > 1, 'must end with a database name, such as /patli');
+
+const variablesSchema = z.object({
+  DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: z.coerce.number('must be a whole number, 4 or more').int().min(4).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535).default(3000),

@@ -4,14 +4,17 @@ import type {Config} from './config.ts';
 import {withStartupLock} from './database/startupLock.ts';
 import {StartupError} from './startupError.ts';
 
-/** Starts the server and gives its address. */
+/** pg-boss creates its tables during `app.init`, and deadlocks if two instances do so at once. */
+export const initializeApp = (app: NestFastifyApplication): Promise<void> =>
+  withStartupLock(app.get(DataSource), () => app.init());
+
+/** Starts the server and returns its URL. */
 export const listen = async (
   app: NestFastifyApplication,
   {host, port}: Config,
 ): Promise<string> => {
   try {
-    // The job queue makes its own tables as it starts, and two doing so at once deadlock.
-    await withStartupLock(app.get(DataSource), () => app.init());
+    await initializeApp(app);
     await app.listen(port, host);
     return await app.getUrl();
   } catch (error) {

@@ -1,17 +1,25 @@
 import {StartupError} from '../startupError.ts';
 import {isOutage, postgresError} from './databaseErrors.ts';
 
-const SET_URL =
-  'set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE in the environment or in .env';
+const URL_SETTING =
+  'DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE in the environment or in .env';
 
-/** Turns a failure to open a database into what to do about it. Other errors come back unchanged. */
+/** Converts a connection or permission error to a `StartupError`. Returns other errors unchanged. */
 export const withConnectionAdvice = (error: unknown, databaseUrl: string): unknown => {
-  const {host, username, pathname} = new URL(databaseUrl);
+  if (!(error instanceof Error)) return error;
+  const url = new URL(databaseUrl);
+  const {username, pathname} = url;
+  const host = url.searchParams.get('host') ?? url.host;
   const name = pathname.slice(1);
   const refusal = postgresError(error);
-  if (refusal?.code?.startsWith('28') || (error instanceof Error && /^SASL/.test(error.message))) {
+  if (refusal?.code?.startsWith('28') || error.message.startsWith('SASL')) {
     return new StartupError(
-      `PostgreSQL at ${host} refused the login of "${username}": ${SET_URL}.`,
+      `PostgreSQL at ${host} refused the login of "${username}" (${error.message}).\nSet ${URL_SETTING}.`,
+    );
+  }
+  if (!refusal && /SSL|certificate/.test(error.message)) {
+    return new StartupError(
+      `TLS to PostgreSQL at ${host} failed (${error.message}).\nCorrect sslmode or sslrootcert in DATABASE_URL.`,
     );
   }
   if (refusal?.code === '3D000') {
@@ -33,6 +41,6 @@ export const withConnectionAdvice = (error: unknown, databaseUrl: string): unkno
   return new StartupError(
     refusal
       ? `PostgreSQL at ${host} takes no connection now: ${refusal.message}.`
-      : `No PostgreSQL server answers at ${host}. Start yours, or ${SET_URL}.`,
+      : `No PostgreSQL server answers at ${host}. Start yours, or set ${URL_SETTING}.`,
   );
 };

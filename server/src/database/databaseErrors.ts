@@ -31,4 +31,6 @@ export const isOutage = (error: unknown): boolean =>
   OUTAGE_STATES.test(sqlState(error)) ||
   (error instanceof Error &&
     (DRIVER_MESSAGES.test(error.message) ||
+      // A stopped server's Unix socket gives ENOENT.
+      ('syscall' in error && error.syscall === 'connect') ||
       ('code' in error && NETWORK_CODES.test(String(error.code)))));

@@ -1,5 +1,9 @@
 import {expect, onTestFinished, test} from 'vitest';
-import {createDatabaseIfMissing, devDatabaseUrl} from '../../../dev/server/databases.ts';
+import {
+  createDatabaseIfMissing,
+  devDatabaseUrl,
+  dropDatabase,
+} from '../../../dev/server/databases.ts';
 import {DatabaseError} from 'pg';
 import {readConfig} from '../../src/config.ts';
 import {withConnectionAdvice} from '../../src/database/connectionAdvice.ts';
@@ -50,12 +54,38 @@ test('a PostgreSQL that does not answer gets advice', async () => {
   }
 });
 
+test('a missing Unix socket is reported as an unreachable server', async () => {
+  const socketDirectory = import.meta.dirname;
+  await expect(openDataSource(`postgres:///patli?host=${socketDirectory}`)).rejects.toThrow(
+    `No PostgreSQL server answers at ${socketDirectory}`,
+  );
+});
+
+test('a TLS failure names the DATABASE_URL parameters to correct', () => {
+  const error = new Error('The server does not support SSL connections');
+  expect(withConnectionAdvice(error, DATABASE_URL).message).toContain('sslmode or sslrootcert');
+});
+
+test.each([
+  ['postgres://patli:se#creto@db/patli', 'percent-encoded'],
+  ['postgres://patli:secreto@db:5432', 'must end with a database name'],
+])('DATABASE_URL=%s is rejected with its cause', (url, expectedMessage) => {
+  expect(() => readConfig({DATABASE_URL: url})).toThrow(expectedMessage);
+});
+
+test('concurrent dev servers all succeed in creating the same missing database', async () => {
+  const url = uniqueDatabaseUrl();
+  onTestFinished(() => dropDatabase(url));
+  const results = await Promise.allSettled([url, url, url].map(createDatabaseIfMissing));
+  expect(results.filter(result => result.status === 'rejected')).toEqual([]);
+});
+
 test('a missing database gets the statement that creates it', async () => {
   await expect(openDataSource(uniqueDatabaseUrl())).rejects.toThrow(/CREATE DATABASE "patli_test_/);
 });
 
 test.each([
-  [{code: '28P01'}, 'refused the login of "patli": set DATABASE_URL'],
+  [{code: '28P01'}, 'refused the login of "patli" (denied).\nSet DATABASE_URL'],
   [{code: '42501', routine: 'createdb'}, 'ALTER ROLE "patli" CREATEDB;'],
   [{code: '42501', routine: 'aclcheck_error'}, 'ALTER DATABASE "patli" OWNER TO "patli";'],
 ])('the refusal %j gets advice', (fields, advice) => {
