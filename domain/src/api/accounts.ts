@@ -8,7 +8,7 @@ import {
 } from '../people/contact.ts';
 import {emailField, idField, instantField, phoneField, requiredText, textField} from './fields.ts';
 
-export const ROLES = ['customer', 'operator'] as const;
+const ROLES = ['customer', 'operator'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const userSchema = z.object({

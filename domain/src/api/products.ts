@@ -40,7 +40,7 @@ export const productRecordSchema = z.object({
   tags: z.array(requiredText(60).toLowerCase()).max(30),
 });
 
-export const offerTermsSchema = z.object({
+const offerTermsSchema = z.object({
   offerPriceCents: priceField,
   membersOnly: z.boolean(),
   liveFrom: instantField,

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {formatAddress, formatStreetLine, formatTownLine} from './address.ts';
+import {formatStreetLine, formatTownLine} from './address.ts';
 
 const home = {
   street: 'Colima',
@@ -11,8 +11,12 @@ const home = {
   state: 'Ciudad de México',
 };
 
-test('an address runs from the street to the state', () => {
-  expect(formatAddress(home)).toBe('Colima 214, Roma Norte, 06700 Cuauhtémoc, Ciudad de México');
+test('the street line omits a null interior number', () => {
+  expect(formatStreetLine(home)).toBe('Colima 214, Roma Norte');
+});
+
+test('the town line has the postcode, city and state', () => {
+  expect(formatTownLine(home)).toBe('06700 Cuauhtémoc, Ciudad de México');
 });
 
 test.each([

@@ -11,6 +11,3 @@ export const formatStreetLine = ({street, extNo, intNo, neighbourhood}: StreetPa
 /** "44100 Guadalajara, Jalisco" */
 export const formatTownLine = ({postcode, city, state}: TownParts): string =>
   city === state ? `${postcode} ${city}` : `${postcode} ${city}, ${state}`;
-
-export const formatAddress = (address: StreetParts & TownParts): string =>
-  `${formatStreetLine(address)}, ${formatTownLine(address)}`;

@@ -1,5 +1,4 @@
 import {createParamDecorator} from '@nestjs/common';
-import type {Language} from '@patli/domain';
 import type {Role} from '@patli/domain/api';
 import type {FastifyRequest} from 'fastify';
 
@@ -9,8 +8,6 @@ export type Caller = {
   expiresAt: Date;
   role: Role;
   isMember: boolean;
-  language: Language;
-  name: string | null;
   email: string;
 };
 

@@ -1,7 +1,7 @@
 import {Module} from '@nestjs/common';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {CartModule} from '../cart/cart.module.ts';
-import {ProductPages} from '../catalogue/productPages.service.ts';
+import {CatalogueModule} from '../catalogue/catalogue.module.ts';
 import {CouponsModule} from '../coupons/coupons.module.ts';
 import {JobsModule} from '../jobs/jobs.module.ts';
 import {MembershipModule} from '../membership/membership.module.ts';
@@ -25,6 +25,7 @@ import {PlacementService} from './placement.service.ts';
 @Module({
   imports: [
     CartModule,
+    CatalogueModule,
     CouponsModule,
     JobsModule,
     MembershipModule,
@@ -41,7 +42,6 @@ import {PlacementService} from './placement.service.ts';
     OrdersService,
     PaymentsService,
     PlacementService,
-    ProductPages,
     RefundsService,
   ],
 })

@@ -1,5 +1,5 @@
 import {type OrderStatus, type PaymentMethod, SHOP_TIME_ZONE} from '@patli/domain';
-import type {Today} from '@patli/domain/api';
+import {LOW_STOCK_QTY, type Today} from '@patli/domain/api';
 import {statement} from '../database/database.service.ts';
 import {IS_OPEN_SQL, IS_SALE_SQL, isLateSql} from '../orders/statusSql.ts';
 import {STUCK_REFUNDS_SQL} from '../payments/stuckRefunds.ts';
@@ -7,7 +7,6 @@ import {STUCK_REFUNDS_SQL} from '../payments/stuckRefunds.ts';
 // In every statement $1 is a branch's id, or null for the whole shop.
 const IN_BRANCH = '($1::uuid IS NULL OR branch_id = $1)';
 
-const LOW_STOCK_UNITS = 5;
 // A product that is out everywhere takes a row for each branch, and must not hide the others.
 const LOW_STOCK_ROWS = 150;
 
@@ -42,13 +41,13 @@ const lowStockSql = (condition: string): string => `
   FROM stock JOIN products p ON p.id = product_id JOIN branches b ON b.id = branch_id
   WHERE ${IN_BRANCH} AND p.active AND b.active AND ${condition}`;
 
-const IS_DRAINED_BY_ORDERS = `qty - reserved <= ${LOW_STOCK_UNITS} AND (product_id, branch_id) IN (
+const IS_DRAINED_BY_ORDERS = `qty - reserved <= ${LOW_STOCK_QTY} AND (product_id, branch_id) IN (
   SELECT line.product_id, o.branch_id
   FROM orders o JOIN order_lines line ON line.order_id = o.id WHERE ${IS_OPEN_SQL})`;
 
 // An index on what is available would slow every reservation, so each cause is looked up by itself.
 export const LOW_STOCK = statement<Today['lowStock'][number]>(`
-  (${lowStockSql(`qty <= ${LOW_STOCK_UNITS}`)}
+  (${lowStockSql(`qty <= ${LOW_STOCK_QTY}`)}
     ORDER BY qty, product_id, branch_id LIMIT ${LOW_STOCK_ROWS})
   UNION ${lowStockSql(IS_DRAINED_BY_ORDERS)}
   ORDER BY "availableQty", name, "branchName" LIMIT ${LOW_STOCK_ROWS}`);

@@ -23,7 +23,7 @@ const RENEW_EVERY_MS = HOUR_MS;
 
 const FIND_CALLER = statement<Caller>(`
   SELECT u.id, s.id AS "sessionId", u.role, u.member_since IS NOT NULL AS "isMember",
-         u.language, u.name, u.email, s.expires_at AS "expiresAt"
+         u.email, s.expires_at AS "expiresAt"
   FROM sessions s JOIN users u ON u.id = s.user_id
   WHERE s.token_hash = $1`);
 

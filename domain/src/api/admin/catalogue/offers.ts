@@ -14,7 +14,7 @@ const offerFields = z.object({
 
 export type OfferFields = z.infer<typeof offerFields>;
 
-export type OfferFault = {
+type OfferFault = {
   code: 'offer_not_lower' | 'offer_dates_reversed';
   field: 'offerPriceCents' | 'endsAt';
   message: string;
