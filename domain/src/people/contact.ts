@@ -25,11 +25,12 @@ export const isEmail = (text: string): boolean =>
 // The country code, and the mobile and long-distance prefixes that people still dial by habit.
 const MEXICAN_NUMBER = /^(?:(?:\+|00)?521?|04[45]|01)?([2-9]\d{9})$/;
 
+// Punctuation, and the zero-width and bidirectional marks that contact apps copy with a number.
+const PHONE_SEPARATORS = /[\s().\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 /** A 10-digit Mexican number in E.164 (+525512345678), or null when it is not one. */
 export const normalisePhone = (text: string): string | null => {
-  const national = MEXICAN_NUMBER.exec(
-    text.replace(/[\s().\-\u2010-\u2015\u202a-\u202e]/g, ''),
-  )?.[1];
+  const national = MEXICAN_NUMBER.exec(text.replace(PHONE_SEPARATORS, ''))?.[1];
   return national ? `+52${national}` : null;
 };
 
