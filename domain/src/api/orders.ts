@@ -1,12 +1,13 @@
 import {z} from 'zod';
 import {DELIVERY_MODES} from '../delivery/modes.ts';
 import type {ProblemFacts} from '../errors.ts';
+import {MAX_PRICE_CENTS} from '../money.ts';
 import {ORDER_STATUSES, type OrderStatus} from '../orders/flow.ts';
-import {ON_DELIVERY_METHODS, PAYMENT_METHODS} from '../orders/payment.ts';
+import {PAYMENT_METHODS} from '../orders/payment.ts';
 import {addressSchema} from './addresses.ts';
 import {pricedLineSchema, type Quote, quoteBodySchema, totalsSchema} from './cart.ts';
 import {idempotencyKeySchema, pageQuerySchema, pageSchema} from './common.ts';
-import {centsField, idField, instantField, priceField, requiredText} from './fields.ts';
+import {centsField, idField, instantField, requiredText} from './fields.ts';
 import {productSchema} from './products.ts';
 
 const orderLineSchema = productSchema
@@ -17,7 +18,7 @@ const orderLineSchema = productSchema
     thumbnailUrl: true,
     requiresPrescription: true,
   })
-  .extend(pricedLineSchema.shape);
+  .extend({orderId: idField, ...pricedLineSchema.shape});
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 const addressSnapshotSchema = addressSchema
@@ -73,7 +74,10 @@ export const ordersQuerySchema = pageQuerySchema.extend({
 });
 export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
 
-const changeForCents = priceField.nullish().describe('Cash only; null means the exact amount');
+const changeForCents = centsField
+  .max(MAX_PRICE_CENTS)
+  .nullish()
+  .describe('Cash only; null means the exact amount');
 
 export const orderBodySchema = quoteBodySchema
   .omit({postcode: true})
@@ -98,7 +102,7 @@ export const payBodySchema = z.object({cardToken: requiredText(512)});
 export type PayBody = z.infer<typeof payBodySchema>;
 
 export const paymentMethodBodySchema = z.object({
-  paymentMethod: z.enum(ON_DELIVERY_METHODS),
+  paymentMethod: z.enum(PAYMENT_METHODS).describe("The order's current method changes nothing"),
   changeForCents,
 });
 export type PaymentMethodBody = z.infer<typeof paymentMethodBodySchema>;

@@ -9,6 +9,7 @@ const clockField = z.iso.time({precision: -1, error: 'A time is written HH:mm'})
 const hoursSchema = z.partialRecord(
   z.enum(WEEKDAYS),
   z.object({open: clockField, close: clockField.or(z.literal('24:00'))}).nullable(),
+  `Must be an object whose keys are among ${WEEKDAYS.join(', ')}`,
 );
 
 const timeZoneField = z

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {pageSchema} from './common.ts';
+import {pageQuerySchema, pageSchema} from './common.ts';
 import {idField, instantField, postcodeField} from './fields.ts';
 
 export const slotSchema = z.object({
@@ -20,7 +20,7 @@ export const holdSchema = z.object({
 });
 export type SlotHold = z.infer<typeof holdSchema>;
 
-export const slotsQuerySchema = z.object({postcode: postcodeField});
+export const slotsQuerySchema = pageQuerySchema.extend({postcode: postcodeField});
 export type SlotsQuery = z.infer<typeof slotsQuerySchema>;
 
 export const slotsPageSchema = pageSchema(slotSchema).extend({

@@ -1,4 +1,4 @@
-import {Body, Controller, Delete, Get, Patch, Post} from '@nestjs/common';
+import {Body, Controller, Delete, Get, Patch, Post, Query} from '@nestjs/common';
 import {
   type Address,
   type AddressBody,
@@ -7,9 +7,11 @@ import {
   addressPatchSchema,
   addressSchema,
   type Page,
+  type PageQuery,
+  pageQuerySchema,
   pageSchema,
 } from '@patli/domain/api';
-import {type Caller, CurrentCaller, Endpoint, IdParam} from '../http/index.ts';
+import {type Caller, CurrentCaller, Endpoint, IdParam, toSinglePage} from '../http/index.ts';
 import {AddressesService} from './addresses.service.ts';
 
 @Controller('addresses')
@@ -18,8 +20,11 @@ export class AddressesController {
 
   @Get()
   @Endpoint('signedIn', pageSchema(addressSchema))
-  list(@CurrentCaller() caller: Caller): Promise<Page<Address>> {
-    return this.addresses.list(caller);
+  async list(
+    @CurrentCaller() caller: Caller,
+    @Query({schema: pageQuerySchema}) {page}: PageQuery,
+  ): Promise<Page<Address>> {
+    return toSinglePage(await this.addresses.list(caller), page);
   }
 
   @Post()

@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import type {Address, AddressBody, AddressPatch, Page} from '@patli/domain/api';
+import type {Address, AddressBody, AddressPatch} from '@patli/domain/api';
 import type {EntityManager} from 'typeorm';
 import {lockCaller} from '../accounts/lockUser.ts';
 import {Clock} from '../clock.ts';
@@ -30,9 +30,8 @@ export class AddressesService {
     private readonly clock: Clock,
   ) {}
 
-  async list(caller: Caller): Promise<Page<Address>> {
-    const items = (await addressesOf(this.database.manager, caller.id)).map(toAddress);
-    return {items, total: items.length, page: 1};
+  async list(caller: Caller): Promise<Address[]> {
+    return (await addressesOf(this.database.manager, caller.id)).map(toAddress);
   }
 
   create(caller: Caller, {isDefault, ...fields}: AddressBody): Promise<Address> {

@@ -41,7 +41,8 @@ export const orderRowsSql = ({
         FROM charges WHERE order_id = o.id AND state <> 'refused') AS charge,
       (SELECT true FROM push_tokens WHERE user_id = o.user_id LIMIT 1) IS TRUE AS "hasPushToken",
       ARRAY(SELECT to_json(line) FROM (
-        SELECT l.product_id AS "productId", l.name, l.presentation, l.qty, l.free_qty AS "freeQty",
+        SELECT l.order_id AS "orderId", l.product_id AS "productId", l.name, l.presentation,
+          l.qty, l.free_qty AS "freeQty",
           l.unit_price_cents AS "unitPriceCents", l.list_price_cents AS "listPriceCents",
           l.requires_prescription AS "requiresPrescription", p.sku, p.category,
           p.image_urls AS "imageUrls"

@@ -1,8 +1,10 @@
-import {Controller, Get, Param} from '@nestjs/common';
+import {Controller, Get, Param, Query} from '@nestjs/common';
 import {
   type Branch,
   branchSchema,
   type Page,
+  type PageQuery,
+  pageQuerySchema,
   pageSchema,
   postcodeField,
   type PostcodeInfo,
@@ -10,7 +12,7 @@ import {
   type Zone,
   zoneSchema,
 } from '@patli/domain/api';
-import {Endpoint} from '../http/index.ts';
+import {Endpoint, toSinglePage} from '../http/index.ts';
 import {PlacesService} from './places.service.ts';
 
 @Controller()
@@ -31,8 +33,7 @@ export class PlacesController {
 
   @Get('branches')
   @Endpoint('public', pageSchema(branchSchema))
-  async branches(): Promise<Page<Branch>> {
-    const items = await this.places.shopBranches();
-    return {items, total: items.length, page: 1};
+  async listBranches(@Query({schema: pageQuerySchema}) {page}: PageQuery): Promise<Page<Branch>> {
+    return toSinglePage(await this.places.shopBranches(), page);
   }
 }

@@ -11,6 +11,8 @@ import {
 } from '../database/database.service.ts';
 import {ApiError, type Caller, found} from '../http/index.ts';
 import {BranchEntity} from '../places/branch.entity.ts';
+import {namedBranch} from '../places/namedBranch.ts';
+import {toIso} from '../toIso.ts';
 import {SlotEntity} from './slot.entity.ts';
 import {lockSlot} from './slotPlaces.ts';
 import {offeredSlots, readSlots} from './slotRecords.ts';
@@ -27,6 +29,35 @@ const ADD_EXTRA = statement<{id: string}>(`
   INSERT INTO slots (branch_id, starts_at, ends_at, is_extra) VALUES ($1, $2, $3, true)
   ON CONFLICT ON CONSTRAINT slots_window DO UPDATE SET is_extra = true
   RETURNING id`);
+
+/** Orders refer to their slot for its times, so `branchId`, `start` and `end` are immutable. */
+const assertSameWindow = (slot: AdminSlot, patch: SlotPatch): void => {
+  const {branchId, start, end} = {...slot, ...patch};
+  if (branchId === slot.branchId && toIso(start) === slot.start && toIso(end) === slot.end) return;
+  throw new ApiError({
+    status: 422,
+    code: 'slot_window_fixed',
+    message:
+      "A slot's branchId, start and end cannot change. Set its capacity to 0 and add another",
+  });
+};
+
+/** The caller holds the lock on `slot`. */
+const setCapacity = async (
+  tx: Transaction,
+  slot: AdminSlot,
+  capacity: number | null,
+): Promise<void> => {
+  if (capacity !== null && capacity < slot.booked) {
+    throw new ApiError({
+      status: 422,
+      code: 'capacity_below_booked',
+      field: 'capacity',
+      message: `The capacity cannot be below what is booked (${slot.booked})`,
+    });
+  }
+  await tx.manager.update(SlotEntity, slot.id, {capacity});
+};
 
 @Injectable()
 export class AdminSlotsService {
@@ -65,41 +96,27 @@ export class AdminSlotsService {
     return found((await readSlots(db, [id], this.clock.now()))[0]);
   }
 
-  /** Where the branch already has this very slot, that one takes the capacity. */
-  create(operator: Caller, body: SlotBody): Promise<AdminSlot> {
+  /** If the branch already has a slot with this `start` and `end`, its capacity is updated. */
+  create(operator: Caller, {branchId, start, end, capacity}: SlotBody): Promise<AdminSlot> {
     return this.database.transaction(async tx => {
-      const {id} = (await tx.query(ADD_EXTRA, [body.branchId, body.start, body.end]))[0]!;
-      await this.setCapacity(tx, id, body);
-      await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, after: body});
+      await namedBranch(tx, branchId);
+      const {id} = (await tx.query(ADD_EXTRA, [branchId, start, end]))[0]!;
+      const {slot} = await lockSlot(tx, id, this.clock.now());
+      await setCapacity(tx, slot, capacity);
+      const after = {branchId, start, end, capacity};
+      await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, after});
       return this.get(id, tx);
     });
   }
 
   update(operator: Caller, id: string, patch: SlotPatch): Promise<AdminSlot> {
     return this.database.transaction(async tx => {
-      const before = await this.setCapacity(tx, id, patch);
+      const {slot: before} = await lockSlot(tx, id, this.clock.now());
+      assertSameWindow(before, patch);
+      if (patch.capacity !== undefined) await setCapacity(tx, before, patch.capacity);
       const after = await this.get(id, tx);
       await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, before, after});
       return after;
     });
-  }
-
-  /** Resolves to the slot as it was. */
-  private async setCapacity(
-    tx: Transaction,
-    id: string,
-    {capacity}: SlotPatch,
-  ): Promise<AdminSlot> {
-    const {slot} = await lockSlot(tx, id, this.clock.now());
-    if (capacity !== null && capacity < slot.booked) {
-      throw new ApiError({
-        status: 422,
-        code: 'capacity_below_booked',
-        field: 'capacity',
-        message: `The capacity cannot be below what is booked (${slot.booked})`,
-      });
-    }
-    await tx.manager.update(SlotEntity, id, {capacity});
-    return slot;
   }
 }

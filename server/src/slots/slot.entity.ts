@@ -1,10 +1,19 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn, Unique} from 'typeorm';
+import {Violations} from '../database/violations.ts';
 import {BranchEntity} from '../places/branch.entity.ts';
 
 @Entity('slots')
 @Unique('slots_window', ['branchId', 'startsAt', 'endsAt'])
 @Check('slots_length', 'starts_at < ends_at')
 @Check('slots_places', 'ordered BETWEEN 0 AND coalesce(capacity, ordered)')
+@Violations({
+  slots_length: {
+    status: 422,
+    code: 'dates_reversed',
+    field: 'end',
+    message: 'A slot must end after it starts',
+  },
+})
 export class SlotEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;

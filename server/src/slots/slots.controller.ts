@@ -18,9 +18,9 @@ export class SlotsController {
   @Endpoint('optional', slotsPageSchema)
   list(
     @CurrentCaller() caller: Caller | null,
-    @Query({schema: slotsQuerySchema}) {postcode}: SlotsQuery,
+    @Query({schema: slotsQuerySchema}) query: SlotsQuery,
   ): Promise<SlotsPage> {
-    return this.slots.list(caller, postcode);
+    return this.slots.list(caller, query);
   }
 
   @Post(':id/book')

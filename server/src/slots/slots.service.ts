@@ -1,11 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import {SLOT_HOLD_MS} from '@patli/domain';
-import type {SlotHold, SlotsPage} from '@patli/domain/api';
+import type {SlotHold, SlotsPage, SlotsQuery} from '@patli/domain/api';
 import {LessThanOrEqual} from 'typeorm';
 import {lockCaller} from '../accounts/lockUser.ts';
 import {Clock} from '../clock.ts';
 import {Database} from '../database/database.service.ts';
-import type {Caller} from '../http/index.ts';
+import {type Caller, toSinglePage} from '../http/index.ts';
 import {JobsService} from '../jobs/jobs.service.ts';
 import {PlacesService} from '../places/places.service.ts';
 import {toIso} from '../toIso.ts';
@@ -29,9 +29,9 @@ export class SlotsService {
     );
   }
 
-  async list(caller: Caller | null, postcode: string): Promise<SlotsPage> {
+  async list(caller: Caller | null, {postcode, page}: SlotsQuery): Promise<SlotsPage> {
     const {branchId, schedule} = await this.places.zoneOf(postcode);
-    if (!branchId || !schedule) return {items: [], total: 0, page: 1, hold: null};
+    if (!branchId || !schedule) return {...toSinglePage([], page), hold: null};
     const now = this.clock.now();
     const [slots, hold] = await Promise.all([
       offeredSlots(this.database, [{id: branchId, ...schedule}], now),
@@ -45,7 +45,7 @@ export class SlotsService {
       capacity,
       booked,
     }));
-    return {items, total: items.length, page: 1, hold};
+    return {...toSinglePage(items, page), hold};
   }
 
   /** A customer has one hold. It moves here, and stays where it was if this slot is refused. */

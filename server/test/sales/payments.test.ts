@@ -75,6 +75,18 @@ describe('paying by card', () => {
     expect(await ok(act('payment-method', CASH))).toEqual(switched);
     expect(await member.pay(order)).toMatchObject(refusal(409, 'order_changed'));
   });
+
+  it('leaves an unpaid order unchanged when its method is set to card_online again', async () => {
+    const {member, order, act} = await cardOrder();
+    const refused = await ok(member.pay(order, 'tok_refused'));
+    expect(await ok(act('payment-method', CARD))).toEqual(refused);
+  });
+
+  it('cannot switch back to card_online once confirmed for pay-on-delivery', async () => {
+    const {act} = await cardOrder();
+    await ok(act('payment-method', CASH));
+    expect(await act('payment-method', CARD)).toMatchObject(refusal(409, 'order_changed'));
+  });
 });
 
 describe('a processor that does not answer', () => {

@@ -106,6 +106,7 @@ describe('placing an order', () => {
 
   it.each([
     [{changeForCents: 9999}, 422, 'change_too_small'],
+    [{changeForCents: 0}, 422, 'change_too_small'],
     [CARD, 422, 'card_unavailable'],
     [{mode: 'national'}, 422, 'mode_unavailable'],
     [{mode: 'scheduled'}, 400, 'invalid_input'],

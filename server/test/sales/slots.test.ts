@@ -119,6 +119,30 @@ describe('slots in the back office', () => {
     expect(await ok(setCapacity(null))).toMatchObject({capacity: 6, followsBranch: true});
   });
 
+  it('reject a PATCH that changes their times, and keep their capacity', async () => {
+    const slot = await shop.slot(3);
+    const end = new Date(Date.parse(slot.end) + HOUR_MS);
+    expect(await shop.operator.patch(`/admin/slots/${slot.id}`, {end, capacity: 1})).toMatchObject(
+      refusal(422, 'slot_window_fixed'),
+    );
+    expect(await ok(shop.operator.get(`/admin/slots/${slot.id}`))).toEqual(slot);
+  });
+
+  it.each([
+    [{end: '2027-01-08T17:00:00Z'}, 422, 'dates_reversed'],
+    [{branchId: '00000000-0000-4000-8000-000000000000'}, 422, 'unknown_branch'],
+    [{booked: 1}, 400, 'invalid_input'],
+  ])('cannot be created with %j', async (fields, status, code) => {
+    const body = {
+      branchId: shop.branch.id,
+      start: '2027-01-08T18:30:00Z',
+      end: '2027-01-08T19:30:00Z',
+      capacity: 1,
+      ...fields,
+    };
+    expect(await shop.operator.post('/admin/slots', body)).toMatchObject(refusal(status, code));
+  });
+
   it("can be added outside the branch's hours, and listed by its calendar day", async () => {
     const {branch, shopper} = await smallBranch('76000');
     const start = Date.parse('2027-01-07T22:00:00-06:00');

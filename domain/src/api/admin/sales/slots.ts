@@ -11,17 +11,18 @@ export const adminSlotSchema = slotSchema.extend({
 });
 export type AdminSlot = z.infer<typeof adminSlotSchema>;
 
-export const slotBodySchema = slotSchema
-  .omit({id: true, booked: true})
-  .refine(({start, end}) => Date.parse(start) < Date.parse(end), {
-    path: ['end'],
-    error: 'A slot must end after it starts',
-  });
+export const slotBodySchema = slotSchema.omit({id: true}).extend({
+  booked: z.literal(0, 'A new slot has booked 0; only orders and holds raise it').optional(),
+});
 export type SlotBody = z.infer<typeof slotBodySchema>;
 
-export const slotPatchSchema = z.object({
-  capacity: slotSchema.shape.capacity.nullable().describe("Null goes back to the branch's"),
-});
+export const slotPatchSchema = slotSchema
+  .pick({branchId: true, start: true, end: true})
+  .extend({
+    capacity: slotSchema.shape.capacity.nullable().describe("Null goes back to the branch's"),
+  })
+  .partial()
+  .describe("branchId, start and end must equal the slot's own");
 export type SlotPatch = z.infer<typeof slotPatchSchema>;
 
 export const adminSlotsQuerySchema = adminListQuerySchema.extend({
