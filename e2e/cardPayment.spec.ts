@@ -78,6 +78,26 @@ test('a payment that never arrived is retried, and one whose reply was lost is f
   expect((await ledger()).captures).toEqual(ONCE);
 });
 
+test('an app killed while paying is charged once', async ({app, page}) => {
+  await page.route('**/pay', route => route.fetch());
+  await cardFormButton(app, 'Approved').click();
+  await expect.poll(() => ordersOf(ana)).toMatchObject([{status: 'confirmed'}]);
+  await app.restart();
+  await app.button('Arrives by').click();
+  await expect(app.text('Paid', {exact: true})).toBeVisible();
+  expect((await ledger()).captures).toEqual(ONCE);
+});
+
+test('after a restart, Home leads back to the unpaid order', async ({app}) => {
+  await expect(cardFormButton(app, 'Approved')).toBeVisible();
+  await app.restart();
+  await app.button('Awaiting payment').click();
+  await app.button('Pay by card').click();
+  await cardFormButton(app, 'Approved').click();
+  await expectStatus(app, 'Confirmed');
+  expect((await ledger()).captures).toEqual(ONCE);
+});
+
 test('an order still unpaid after 30 minutes is cancelled and offers Reorder', async ({
   app,
   shop,

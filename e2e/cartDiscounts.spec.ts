@@ -1,5 +1,6 @@
-import {press} from './support/accountForms.ts';
+import {fill, press, signInWith} from './support/accountForms.ts';
 import {
+  addFromCard,
   cartLine,
   enterCoupon,
   expectBill,
@@ -7,6 +8,7 @@ import {
   oneMore,
   openCart,
 } from './support/cartScreen.ts';
+import {choosePayment, continueTo} from './support/checkoutScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
 
 test('acceptance 6: an expired coupon says so and changes no total', async ({app, page, shop}) => {
@@ -33,6 +35,33 @@ test('an unknown coupon and a used one are refused', async ({app, page, shop}) =
   await expect(page.getByRole('alert')).toHaveText('Invalid code');
   await enterCoupon(app, code);
   await expect(page.getByRole('alert')).toHaveText('Already used');
+});
+
+test('a typed coupon counts when Checkout is tapped instead of Apply', async ({
+  app,
+  page,
+  shop,
+}) => {
+  await openCart(app, await shop.customer({cart: [line(await shop.product())]}));
+  await fill(page, {'Coupon code': 'SALUD10'});
+  await app.button('Checkout').click();
+  await expect(app.button('Continue MXN 90')).toBeVisible();
+});
+
+test("a guest's coupon is checked for earlier uses after sign-in", async ({app, page, shop}) => {
+  const {code} = await shop.coupon({maxUsesPerUser: 1});
+  const customer = await shop.customer();
+  await customer.order([line(await shop.product())], {couponCode: code});
+  await app.open();
+  await addFromCard(app, await shop.seeded('1001'));
+  await app.tab('Cart').click();
+  await enterCoupon(app, code);
+  await app.button('Checkout MXN 26.10').click();
+  await signInWith(page, customer);
+  await continueTo(app, 'Delivery');
+  await choosePayment(app);
+  await expect(app.text(`Coupon ${code} does not apply: Already used`)).toBeVisible();
+  await expect(app.button('Accept and order MXN 29')).toBeVisible();
 });
 
 test("a coupon's minimum is checked on every change, offline too", async ({app, page, shop}) => {

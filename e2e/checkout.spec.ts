@@ -1,5 +1,7 @@
 import {field, signInWith} from './support/accountForms.ts';
+import {addFromCard} from './support/cartScreen.ts';
 import {
+  choosePayment,
   continueTo,
   expectStatus,
   expectStep,
@@ -10,7 +12,8 @@ import {
   toDelivery,
   toReview,
 } from './support/checkoutScreen.ts';
-import {expect, line, NATIONAL_ADDRESS, test} from './support/fixtures.ts';
+import {expect, EXPRESS_ADDRESS, line, NATIONAL_ADDRESS, test} from './support/fixtures.ts';
+import {stubResponse} from './support/network.ts';
 
 let product, ana;
 
@@ -192,4 +195,54 @@ test('checkout says that it is offline, and carries on by itself', async ({app})
   await app.goOnline();
   await placeOrder(app);
   await expectStatus(app, 'Confirmed');
+});
+
+test('the review flags a total that grew when the carts merged at sign-in', async ({
+  app,
+  page,
+  shop,
+}) => {
+  await app.open();
+  await addFromCard(app, await shop.seeded('1001'));
+  await startCheckout(app);
+  await signInWith(page, ana);
+  await expect(app.button('Continue MXN 229')).toBeVisible();
+  await continueTo(app, 'Delivery');
+  await choosePayment(app);
+  await expect(app.text('It was MXN 29 and is now MXN 229')).toBeVisible();
+});
+
+test('the order goes to an address chosen from the review', async ({app}) => {
+  await ana.post('/addresses', {...EXPRESS_ADDRESS, label: 'Mamá', street: 'Orizaba'});
+  await app.open({as: ana});
+  await toReview(app);
+  await app.button('Change: Address').click();
+  await option(app, 'Mamá').click();
+  await continueTo(app, 'Review');
+  await placeOrder(app);
+  await expectStatus(app, 'Confirmed');
+  expect(await ordersOf(ana)).toMatchObject([{addressSnapshot: {street: 'Orizaba'}}]);
+});
+
+test("the review links to the terms and to the seller's details", async ({app}) => {
+  await app.open({as: ana});
+  await toReview(app);
+  await app.button('Terms of sale').click();
+  await expect(app.heading('Terms and conditions')).toBeVisible();
+  await app.button('Back').click();
+  await app.button("Seller's details").click();
+  await expect(app.heading("Seller's details")).toBeVisible();
+});
+
+test('a shop with no card processor offers only payment on delivery', async ({app, page, shop}) => {
+  const settings = await shop.guest.get('/settings');
+  await stubResponse(page, '**/settings', {json: {...settings, cardFormUrl: null}});
+  await app.open({as: ana});
+  await toDelivery(app);
+  await continueTo(app, 'Payment');
+  await expect(page.getByRole('radio')).toHaveText([
+    /^Cash on delivery/,
+    /^Card on delivery/,
+    /^Vouchers on delivery/,
+  ]);
 });

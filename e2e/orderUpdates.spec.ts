@@ -1,3 +1,4 @@
+import {signInWith} from './support/accountForms.ts';
 import {expectStatus, openOrder} from './support/checkoutScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
 
@@ -73,4 +74,28 @@ test('after a dropped connection the app reconnects and catches up', async ({app
   await shop.moveOrder(order, 'delivered');
   await expectStatus(app, 'Delivered');
   expect(sockets).toHaveLength(2);
+});
+
+test('while the socket cannot connect, orders refresh over HTTP', async ({app, page, shop}) => {
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await app.open({as: ana});
+  await Promise.all([page.waitForResponse(`**/orders/${order.id}`), openOrder(app, order)]);
+  await shop.moveOrder(order, 'preparing');
+  await expectStatus(app, 'Preparing');
+});
+
+test('after signing in again, the socket connects with the new token', async ({
+  app,
+  page,
+  shop,
+}) => {
+  await page.route('**/dev/push?*', () => {});
+  await Promise.all([socketConnected(page), app.open({as: ana})]);
+  await app.goOffline();
+  await app.expireSession();
+  await app.goOnline();
+  await expect(app.button('Show password')).toBeVisible();
+  await Promise.all([socketConnected(page), signInWith(page, ana)]);
+  await shop.moveOrder(order, 'preparing');
+  await expect(page.getByTestId('notification')).toContainText('We are preparing your order.');
 });

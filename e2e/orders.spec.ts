@@ -9,6 +9,7 @@ import {
   toReview,
 } from './support/checkoutScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
+import {watchLinks} from './support/phoneLinks.ts';
 
 test('acceptance 12: an order in preparation has no Cancel button', async ({app, shop}) => {
   const ana = await shop.customer();
@@ -92,14 +93,17 @@ test("Reorder fills the cart at today's prices and says what changed", async ({
   await expect(app.button('Checkout MXN 350')).toBeVisible();
 });
 
-test('a late order says so and offers the support line', async ({app, shop}) => {
+test('a late order says so and offers the support line', async ({app, page, shop}) => {
+  const links = await watchLinks(page);
   const ana = await shop.customer();
   await ana.order([line(await shop.product())]);
+  const {supportPhone} = await shop.guest.get('/settings');
   await shop.advanceClock(2 * HOUR_MS);
   await app.open({as: ana});
   await app.button('Running late').click();
   await expect(app.text(/It was due today, 13:3\d/)).toBeVisible();
-  await expect(app.button('Call support')).toBeVisible();
+  await app.button('Call support').click();
+  await expect.poll(() => links).toEqual([`tel:${supportPhone}`]);
 });
 
 test('the list starts empty, follows new orders and pages back to the oldest', async ({

@@ -98,6 +98,25 @@ test('a hold is given back on choosing ASAP or another address', async ({app, sh
   await expect.poll(booked).toBe(0);
 });
 
+test('choosing ASAP while a booking is in flight ends with ASAP and no hold', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const customer = await shopper(shop);
+  await app.open({as: customer});
+  await toDelivery(app);
+  await pickSlot(app, 'Tomorrow', '17:00');
+  const pendingBooking = new Promise(resolve => page.route('**/slots/*/book', resolve));
+  await app.button('Reserve').click();
+  await app.button('Close').click();
+  await option(app, 'As soon as possible').click();
+
+  await Promise.all([page.waitForResponse('**/slots/hold'), (await pendingBooking).continue()]);
+  await expect(option(app, 'As soon as possible')).toBeChecked();
+  expect((await slotTomorrowAt(customer, 17)).booked).toBe(0);
+});
+
 test('a lapsed hold that someone else took sends the shopper to pick again', async ({
   app,
   page,

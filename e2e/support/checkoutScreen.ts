@@ -9,7 +9,7 @@ export const expectStep = (app: Phone, step: string) =>
   expect(app.page.getByRole('heading', {name: step, exact: true})).toBeVisible();
 
 export const continueTo = async (app: Phone, step: string) => {
-  await app.button(/^(Continue|Back to review)/).click();
+  await app.button(/^(Continue|Back to review) MXN/).click();
   await expectStep(app, step);
 };
 

@@ -18,7 +18,7 @@ export const orderKeys = {
   list: ['orders', 'list'],
   open: ['orders', 'open'],
   one: (id: string): string[] => ['orders', 'one', id],
-  placedWith: (key?: string): unknown[] => ['orders', 'placedWith', key],
+  byIdempotencyKey: ['orders', 'byIdempotencyKey'],
 };
 
 type OrderPages = InfiniteData<Page<Order>>;
@@ -74,6 +74,10 @@ export const reloadOrders = async (): Promise<void> => {
   await queryClient.cancelQueries({queryKey: orderKeys.all});
   await queryClient.invalidateQueries({queryKey: orderKeys.all});
 };
+
+/** Unlike `reloadOrders`, it lets requests in flight finish, so it is safe to call repeatedly. */
+export const pollOrders = (): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: orderKeys.all}, {cancelRefetch: false});
 
 export const rememberOrder = (order: Order): void => {
   queryClient.setQueryData(orderKeys.one(order.id), order);

@@ -19,6 +19,8 @@ const scope = {id: 'slotHold'};
 
 const reloadSlots = (): void => void queryClient.invalidateQueries({queryKey: ['slots']});
 
+const clearHold = (): void => void store.dispatch(holdChanged(null));
+
 export const useSlots = (postcode: string): UseQueryResult<SlotsPage> =>
   useQuery({
     queryKey: ['slots', postcode],
@@ -42,8 +44,12 @@ export const useReleaseSlot = (): (() => void) =>
   useMutation({
     scope,
     mutationFn: () => api.delete('/slots/hold'),
-    onMutate: () => store.dispatch(holdChanged(null)),
-    onSettled: reloadSlots,
+    onMutate: clearHold,
+    onSettled: () => {
+      // A booking that was in flight has stored its hold since `onMutate`.
+      clearHold();
+      reloadSlots();
+    },
   }).mutate;
 
 /** Once its hold has lapsed, a slot stays chosen only while it can still be booked. */

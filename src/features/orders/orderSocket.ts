@@ -4,48 +4,52 @@ import {io} from 'socket.io-client';
 import type {Unsubscribe} from '../../shared/native/deviceServices';
 import {getSessionToken, resolveUrl} from '../api/http/client';
 
-const FIRST_PAUSE_MS = 1000;
-const LONGEST_PAUSE_MS = 15_000;
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 15_000;
 
-type Handlers = {onConnect: () => void; onStatus: (event: OrderStatusEvent) => void};
+type Handlers = {
+  onConnect: () => void;
+  onConnectError: () => void;
+  onStatus: (event: OrderStatusEvent) => void;
+};
 
-export const watchOrders = ({onConnect, onStatus}: Handlers): Unsubscribe => {
+export const watchOrders = ({onConnect, onConnectError, onStatus}: Handlers): Unsubscribe => {
   const socket = io(resolveUrl('/'), {
     // Polling would need every request to reach the same server instance.
     transports: ['websocket'],
     forceNew: true,
     auth: send => send({token: getSessionToken()}),
-    reconnectionDelay: FIRST_PAUSE_MS,
-    reconnectionDelayMax: LONGEST_PAUSE_MS,
+    reconnectionDelay: MIN_BACKOFF_MS,
+    reconnectionDelayMax: MAX_BACKOFF_MS,
   });
-  let refusals = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let rejectionCount = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries a lost connection, but not one that the server refused or closed.
-  const retryRefusal = (): void => {
-    retry = setTimeout(
+  const scheduleReconnect = (): void => {
+    reconnectTimer = setTimeout(
       () => socket.connect(),
-      Math.min(FIRST_PAUSE_MS * 2 ** refusals++, LONGEST_PAUSE_MS),
+      Math.min(MIN_BACKOFF_MS * 2 ** rejectionCount++, MAX_BACKOFF_MS),
     );
   };
   socket
     .on('order:status', onStatus)
     .on('connect', () => {
-      refusals = 0;
+      rejectionCount = 0;
       onConnect();
     })
-    .on('disconnect', reason => reason === 'io server disconnect' && retryRefusal())
-    .on(
-      'connect_error',
-      ({message}) => !socket.active && message !== 'no_session' && retryRefusal(),
-    );
+    .on('disconnect', reason => reason === 'io server disconnect' && scheduleReconnect())
+    .on('connect_error', ({message}) => {
+      onConnectError();
+      if (!socket.active && message !== 'no_session') scheduleReconnect();
+    });
 
   const stopWatchingFocus = focusManager.subscribe(isFocused => {
     if (isFocused && socket.active && !socket.connected) socket.disconnect().connect();
   });
 
   return () => {
-    if (retry !== undefined) clearTimeout(retry);
+    if (reconnectTimer !== undefined) clearTimeout(reconnectTimer);
     stopWatchingFocus();
     socket.disconnect();
   };

@@ -6,8 +6,9 @@ import type {DeviceServices} from '../../shared/native/deviceServices';
 import {useIsOnline} from '../api/http/connection';
 import {queryClient} from '../api/http/queryClient';
 import {serverNow} from '../api/http/serverClock';
-import {fetchOrder, reloadOrders} from '../api/ordersApi';
+import {fetchOrder, pollOrders, reloadOrders} from '../api/ordersApi';
 import {refreshCart} from '../cart/cartQueries';
+import {isPlacingOrder} from '../checkout/placeOrder';
 import {i18n} from '../localisation/i18n';
 import {useUser} from '../session/useUser';
 import {notifyOnce} from './useOrderNotifications';
@@ -35,12 +36,14 @@ export const useOrderUpdates = (): void => {
     if (!userId || !isOnline) return;
     return watchOrders({
       onConnect: reloadOrders,
+      onConnectError: pollOrders,
       onStatus: event => {
         void reloadOrders();
         // Without the order's folio there is nothing to say. Its screens report the failure.
         announce(device, event).catch(() => {});
+        // An order placed on another phone takes its lines out of this phone's cart too.
+        if (!isPlacingOrder()) void refreshCart();
         if (isOpenStatus(event.status)) return;
-        void refreshCart();
         void queryClient.invalidateQueries({queryKey: ['products']});
       },
     });

@@ -1,4 +1,5 @@
 import {awaitsPayment} from '@patli/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAbandonPayment, useOrder} from '../../features/api/ordersApi';
@@ -23,16 +24,18 @@ export const CardPaymentScreen = ({navigation, route}: ScreenProps<'CardPayment'
   const {mutate: abandon} = useAbandonPayment(orderId);
   const order = query.data;
 
-  const isOver =
+  const shouldClose =
     payment.isSuccess ||
     (order &&
       (!awaitsPayment(order.status) ||
         (order.paymentState === 'processing' && !payment.isPending)));
+  // `goBack` closes the top screen, which is not this one while sign-in covers it.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isOver) navigation.goBack();
-  }, [isOver, navigation]);
+    if (shouldClose && isFocused) navigation.goBack();
+  }, [shouldClose, isFocused, navigation]);
 
-  const isUntouched = isSignedIn && payment.isIdle && order?.status === 'pending' && !isOver;
+  const isUntouched = isSignedIn && payment.isIdle && order?.status === 'pending' && !shouldClose;
   useEffect(
     () => (isUntouched ? navigation.addListener('beforeRemove', () => abandon()) : undefined),
     [isUntouched, navigation, abandon],

@@ -22,7 +22,7 @@ export const CheckoutScreen = ({
   const {t} = useTranslation('checkout');
   const cart = usePricedCart();
   const {address} = useDestination();
-  const {step = 'address', editing, seenCents = cart.totalCents} = params ?? {};
+  const {step, editing, seenCents} = params;
   const position = CHECKOUT_STEPS.indexOf(step) + 1;
 
   const next = {
@@ -44,7 +44,7 @@ export const CheckoutScreen = ({
         cart={cart}
         address={address}
         seenCents={seenCents}
-        onEdit={part => navigation.push('Checkout', {step: part, editing: true})}
+        onEdit={part => navigation.push('Checkout', {step: part, seenCents, editing: true})}
       />
     );
   };

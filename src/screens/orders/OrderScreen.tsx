@@ -11,10 +11,10 @@ import {Screen} from '../../shared/ui/Screen';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
 import {StatusBarShade, useScrollTracking} from '../../shared/ui/StatusBarShade';
 import {CancelOrder} from '../../widgets/orders/CancelOrder';
-import {OrderCardsSkeleton} from '../../widgets/orders/OrderCardsSkeleton';
 import {OrderDetails} from '../../widgets/orders/OrderDetails';
 import {OrderFooter} from '../../widgets/orders/OrderFooter';
 import {OrderHeadline} from '../../widgets/orders/OrderHeadline';
+import {OrderSkeleton} from '../../widgets/orders/OrderSkeleton';
 import {SignedOutState} from '../../widgets/status/FailureState';
 import {QueryState} from '../../widgets/status/QueryState';
 import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
@@ -46,7 +46,7 @@ export const OrderScreen = ({navigation, route}: ScreenProps<'Order'>): ReactNod
           {order && <OrderHeadline order={order} />}
         </HeroHeader>
         {isSignedIn ? (
-          <QueryState inline query={query} skeleton={<OrderCardsSkeleton />}>
+          <QueryState inline query={query} skeleton={<OrderSkeleton />}>
             {loaded => <OrderDetails order={loaded} />}
           </QueryState>
         ) : (

@@ -1,4 +1,4 @@
-import {memo, useRef} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOpenProduct} from '../../features/api/productsApi';
@@ -26,17 +26,10 @@ export const CartLineRow = memo((item: CartItem) => {
   const styles = useStyles();
   const openProduct = useOpenProduct();
   const price = usePrice(product);
-  // A swipe made with a mouse ends in a click, which must not open the product.
-  const isSwiping = useRef(false);
   return (
-    <SwipeToRemove
-      onSwiping={value => (isSwiping.current = value)}
-      onRemove={() => setCartQty(product, 0)}>
+    <SwipeToRemove onRemove={() => setCartQty(product, 0)}>
       <View testID="cart-line" style={styles.line}>
-        <Touchable
-          wide
-          onPress={() => !isSwiping.current && openProduct(product)}
-          style={styles.product}>
+        <Touchable wide onPress={() => openProduct(product)} style={styles.product}>
           <ProductPicture product={product} size={LINE_PICTURE} style={styles.picture} />
           <View style={styles.words}>
             <ProductName product={product} />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {useLineFix} from '../../features/cart/useLineFix';
 import {useIsOnline} from '../../features/api/http/connection';
@@ -15,9 +16,9 @@ import {Notice} from '../../shared/ui/Notice';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import type {Action} from '../../shared/ui/TextButton';
 
-type Obstacle = {title: string; text?: string; action?: Action};
+type Blocker = {title: string; text?: string; action?: Action};
 
-const useObstacle = ({blockers: [blocker], items, isComplete}: CartView): Obstacle | null => {
+const useCheckoutBlocker = ({blockers: [blocker], items, isComplete}: CartView): Blocker | null => {
   const {t} = useTranslation('cart');
   const fixFor = useLineFix();
   if (!useIsOnline())
@@ -34,27 +35,30 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
   const {money} = useFormat();
   const navigation = useNavigation();
   const {isLargeText} = useTheme();
-  const obstacle = useObstacle(cart);
-  const [wasStopped, setStopped] = useState(false);
-  if (wasStopped && !obstacle) setStopped(false);
+  const blocker = useCheckoutBlocker(cart);
+  const [isBlockerShown, setBlockerShown] = useState(false);
+  if (isBlockerShown && !blocker) setBlockerShown(false);
 
   // At large text a notice that stayed in the footer would leave no room for the cart.
-  const explain = ({title, text, action}: Obstacle): void =>
+  const showBlocker = ({title, text, action}: Blocker): void =>
     isLargeText
       ? showToast({tone: 'error', text: text ? `${title}\n${text}` : title, action})
-      : setStopped(true);
+      : setBlockerShown(true);
+
+  const startCheckout = (): void => {
+    Keyboard.dismiss();
+    if (blocker) return showBlocker(blocker);
+    const params = {step: 'address', seenCents: cart.totalCents} as const;
+    requireSignIn(() => navigation.navigate('Checkout', params), 'checkout');
+  };
 
   return (
     <ScreenFooter>
-      {wasStopped && obstacle && <Notice stacked tone="error" icon={CircleAlert} {...obstacle} />}
+      {isBlockerShown && blocker && <Notice stacked tone="error" icon={CircleAlert} {...blocker} />}
       <Button
         label={t('checkout')}
         detail={cart.isComplete ? money(cart.totalCents) : undefined}
-        onPress={() =>
-          obstacle
-            ? explain(obstacle)
-            : requireSignIn(() => navigation.navigate('Checkout'), 'checkout')
-        }
+        onPress={startCheckout}
       />
     </ScreenFooter>
   );

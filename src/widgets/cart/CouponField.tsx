@@ -16,7 +16,7 @@ export const CouponField = memo(() => {
   const {isLargeText} = useTheme();
   const [text, setText] = useState('');
   const code = normaliseCouponCode(text);
-  const apply = (): void => {
+  const applyCode = (): void => {
     if (code && !isPending) mutate(code);
   };
   return (
@@ -36,13 +36,15 @@ export const CouponField = memo(() => {
         setText(next);
         if (error) reset();
       }}
-      onSubmitEditing={apply}
+      onSubmitEditing={applyCode}
+      // A typed code must count even if the next tap is on Checkout rather than on Apply.
+      onBlur={error ? undefined : applyCode}
       trailing={
         <View style={styles.action}>
           {isPending ? (
             <Spinner />
           ) : (
-            <TextButton label={t('coupon.apply')} disabled={!code} onPress={apply} />
+            <TextButton label={t('coupon.apply')} disabled={!code} onPress={applyCode} />
           )}
         </View>
       }

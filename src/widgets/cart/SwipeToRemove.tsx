@@ -6,43 +6,39 @@ import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
 import {Icon} from '../../shared/ui/Icon';
 
-type SwipeToRemoveProps = {
-  onRemove: () => void;
-  onSwiping: (isSwiping: boolean) => void;
-  children: ReactNode;
-};
+type SwipeToRemoveProps = {onRemove: () => void; children: ReactNode};
 
-const COMMITTING_DRAG = 110;
+/** The drag distance, in points, beyond which releasing removes the row. */
+const REMOVE_THRESHOLD = 110;
 
-const Bin = ({progress}: {progress: SharedValue<number>}): ReactNode => {
-  // At rest its red would bleed around the row's edges.
-  const reveal = useAnimatedStyle(() => ({opacity: progress.get() > 0 ? 1 : 0}));
+const RemoveAction = ({progress}: {progress: SharedValue<number>}): ReactNode => {
+  const styles = useStyles();
+  // Hidden at rest: a row with a fractional height would expose it as a hairline.
+  const visibility = useAnimatedStyle(() => ({opacity: progress.get() > 0 ? 1 : 0}));
   return (
-    <Animated.View style={[useStyles().behind, reveal]}>
+    <Animated.View style={[styles.action, visibility]}>
       <Icon glyph={Trash} color="onFill" />
     </Animated.View>
   );
 };
 
-export const SwipeToRemove = ({onRemove, onSwiping, children}: SwipeToRemoveProps): ReactNode => {
+export const SwipeToRemove = ({onRemove, children}: SwipeToRemoveProps): ReactNode => {
   const styles = useStyles();
   return (
     <Swipeable
-      rightThreshold={COMMITTING_DRAG}
+      rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onSwiping(true)}
-      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={onRemove}
-      childrenContainerStyle={styles.front}
-      renderRightActions={progress => <Bin progress={progress} />}>
+      childrenContainerStyle={styles.row}
+      renderRightActions={progress => <RemoveAction progress={progress} />}>
       {children}
     </Swipeable>
   );
 };
 
 const useStyles = createStyles(({colors}) => ({
-  front: {backgroundColor: colors.surface},
-  behind: {
+  row: {backgroundColor: colors.surface},
+  action: {
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',

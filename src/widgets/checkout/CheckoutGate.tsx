@@ -8,6 +8,7 @@ import {useSettings} from '../../features/api/settingsApi';
 import {useZone} from '../../features/api/zonesApi';
 import {useQuoteQuery} from '../../features/cart/cartQueries';
 import type {CartView} from '../../features/cart/cartView';
+import {useIsPlacementUnconfirmed} from '../../features/checkout/placeOrder';
 import {usePostcode} from '../../features/destination/useDestination';
 import {describeProblem} from '../../features/localisation/describeError';
 import {openTab} from '../../features/navigation/navigationRef';
@@ -27,12 +28,13 @@ export const CheckoutGate = ({
   const {t} = useTranslation('checkout');
   const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
+  const isUnconfirmed = useIsPlacementUnconfirmed();
   const quote = useQuoteQuery();
   // Not waited for: it only suggests the way to pay, two steps on.
   useOrders();
   const needed = [useAddresses(), useSettings(), useZone(usePostcode())];
 
-  if (!isOnline) return <OfflineState text={t('offline')} />;
+  if (!isOnline) return <OfflineState text={t(isUnconfirmed ? 'offlineUnconfirmed' : 'offline')} />;
   if (!isSignedIn) return <SignedOutState />;
   const awaited = cart.isComplete
     ? needed.find(query => query.isEnabled && query.data === undefined)
@@ -41,6 +43,8 @@ export const CheckoutGate = ({
     return <FailureState error={awaited.error} onRetry={awaited.refetch} />;
   if (awaited) return <OptionsSkeleton />;
   if (cart.items.length > 0) return children;
+  // The server empties the cart when it places the order, which can be seen before the order is.
+  if (isUnconfirmed) return <OptionsSkeleton />;
   return (
     <EmptyState
       icon={ShoppingBag}

@@ -49,7 +49,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
   const {mode, hold} = useDeliveryChoice();
   const slots = useSlots(address.postcode).data;
   const booking = useBookSlot(address);
-  const release = useReleaseSlot();
+  const releaseSlot = useReleaseSlot();
   const [isPicking, setPicking] = useState(false);
 
   const firstFree =
@@ -58,7 +58,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
   const chooseAsap = (): void => {
     booking.reset();
     dispatch(slotWanted(false));
-    if (hold) release();
+    if (mode === 'scheduled') releaseSlot();
   };
   const pickSlot = (): void => {
     booking.reset();
@@ -66,7 +66,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
     if (hasAsap) dispatch(slotWanted(true));
     setPicking(true);
   };
-  const carryOn = (): void => {
+  const submitStep = (): void => {
     if (mode === 'express' || hold) next.onPress();
     else if (firstFree) booking.mutate(firstFree.id, {onSuccess: next.onPress});
     else pickSlot();
@@ -74,7 +74,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
 
   return (
     <StepPage
-      next={{...next, loading: booking.isPending, onPress: carryOn}}
+      next={{...next, loading: booking.isPending, onPress: submitStep}}
       notice={
         booking.error && (
           <Notice tone="error" icon={CircleAlert} text={describeError(booking.error)} />

@@ -1,11 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {type ReactNode, useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
 import {useFormat} from '../../features/localisation/useFormat';
 import {Button} from '../../shared/ui/Button';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
 import type {Action} from '../../shared/ui/TextButton';
+import {DoubleTapGuard} from './DoubleTapGuard';
 
 export type StepAction = Action & {totalCents: number; loading?: boolean; disabled?: boolean};
 
@@ -14,23 +13,6 @@ type StepPageProps = {
   /** Shown right above the button, where it cannot be missed. */
   notice?: ReactNode;
   children: ReactNode;
-};
-
-const DOUBLE_TAP_MS = 350;
-
-/** Each step's button is in the same spot, so a double tap on Continue could place the order. */
-const DoubleTapShield = (): ReactNode => {
-  const [isUp, setUp] = useState(true);
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-      return () => {
-        clearTimeout(timer);
-        setUp(true);
-      };
-    }, []),
-  );
-  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 };
 
 export const StepPage = ({
@@ -43,7 +25,7 @@ export const StepPage = ({
     <ScreenFooter>
       {notice}
       <Button {...button} detail={useFormat().money(totalCents)} />
-      <DoubleTapShield />
+      <DoubleTapGuard />
     </ScreenFooter>
   </>
 );

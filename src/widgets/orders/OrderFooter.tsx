@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../features/localisation/useFormat';
 import {Button} from '../../shared/ui/Button';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
+import {DoubleTapGuard} from '../checkout/DoubleTapGuard';
 import {PayOnDeliverySheet} from './PayOnDeliverySheet';
 import {Reorder} from './Reorder';
 
@@ -33,6 +34,7 @@ export const OrderFooter = ({order}: {order: Order}): ReactNode => {
   return (
     <ScreenFooter>
       {isDue ? <PaymentActions order={order} /> : <Reorder order={order} />}
+      <DoubleTapGuard />
     </ScreenFooter>
   );
 };

@@ -1,6 +1,5 @@
 import {CANCEL_REASONS} from '@patli/domain';
 import type {Order} from '@patli/domain/api';
-import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -11,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useOrderHeadline} from '../../features/orders/useOrderHeadline';
 import {Notice} from '../../shared/ui/Notice';
+import {useSupportCall} from './useSupportCall';
 
 const PaymentNotice = ({order: {status, paymentState}}: {order: Order}): ReactNode => {
   const {t} = useTranslation('orders', {keyPrefix: 'due'});
@@ -32,19 +32,22 @@ const PaymentNotice = ({order: {status, paymentState}}: {order: Order}): ReactNo
 
 const LateNotice = ({order}: {order: Order}): ReactNode => {
   const {t} = useTranslation('orders');
-  const navigation = useNavigation();
+  const {callAction, fallbackSheet} = useSupportCall();
   const {day, time} = useFormat();
   const {promisedAt, timeZone} = order;
   if (!useOrderHeadline(order).isLate || !promisedAt) return null;
   return (
-    <Notice
-      tone="warning"
-      icon={ClockAlert}
-      text={t('late.text', {
-        when: `${day(promisedAt, 'short', timeZone)}, ${time(promisedAt, timeZone)}`,
-      })}
-      action={{label: t('late.call'), onPress: () => navigation.navigate('Help')}}
-    />
+    <>
+      <Notice
+        tone="warning"
+        icon={ClockAlert}
+        text={t('late.text', {
+          when: `${day(promisedAt, 'short', timeZone)}, ${time(promisedAt, timeZone)}`,
+        })}
+        action={callAction}
+      />
+      {fallbackSheet}
+    </>
   );
 };
 

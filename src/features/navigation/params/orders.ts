@@ -2,8 +2,14 @@ export const CHECKOUT_STEPS = ['address', 'delivery', 'payment', 'review'] as co
 export type CheckoutStep = (typeof CHECKOUT_STEPS)[number];
 
 export type OrdersParams = {
-  /** One screen per step. `editing` goes back to the review. `seenCents` is the total on setting out. */
-  Checkout: {step: CheckoutStep; editing?: boolean; seenCents?: number} | undefined;
+  /** One screen per step. */
+  Checkout: {
+    step: CheckoutStep;
+    /** The total on the cart's Checkout button. The review flags any difference from it. */
+    seenCents: number;
+    /** The step was opened from the review, and returns to it. */
+    editing?: boolean;
+  };
   CardPayment: {orderId: string};
   Orders: undefined;
   Order: {orderId: string};
