@@ -13,9 +13,9 @@ import {ScreenScroll} from '../../shared/ui/ScreenScroll';
 import {AwaitedLines} from '../../widgets/cart/AwaitedLines';
 import {CartBill} from '../../widgets/cart/CartBill';
 import {CartLines} from '../../widgets/cart/CartLines';
-import {CartRewards} from '../../widgets/cart/CartRewards';
 import {CheckoutFooter} from '../../widgets/cart/CheckoutFooter';
 import {EmptyCart} from '../../widgets/cart/EmptyCart';
+import {UnclaimedRewards} from '../../widgets/cart/UnclaimedRewards';
 import {UnpaidOrderNotice} from '../../widgets/orders/UnpaidOrderNotice';
 import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
@@ -42,7 +42,7 @@ export const CartScreen = (): ReactNode => {
         {hasItems ? <CartLines cart={cart} /> : <UnpaidOrderNotice style={styles.notice} />}
         {!cart.isComplete && <AwaitedLines />}
         {count === 0 && <EmptyCart />}
-        <CartRewards cart={cart} />
+        <UnclaimedRewards items={cart.items} />
         {hasItems && cart.isComplete && <CartBill cart={cart} />}
       </ScreenScroll>
       {count > 0 && <CheckoutFooter cart={cart} />}

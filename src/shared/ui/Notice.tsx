@@ -18,10 +18,14 @@ type NoticeProps = {
   text?: string;
   /** Puts the text under the title. */
   stacked?: boolean;
+  /** Set it in a footer, which does not scroll. It caps the text scale at `PINNED_MAX_SCALE`. */
+  pinned?: boolean;
   action?: Action;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
+
+const PINNED_MAX_SCALE = 1.25;
 
 /** A tinted pill that states one fact and, where there is one, its fix. */
 export const Notice = ({
@@ -30,6 +34,7 @@ export const Notice = ({
   title,
   text,
   stacked,
+  pinned,
   action,
   trailing,
   style,
@@ -44,7 +49,10 @@ export const Notice = ({
       style={[styles.notice, {backgroundColor: colors[tint]}, style]}>
       <View style={styles.message}>
         <Icon glyph={icon} color={ink} size={20} />
-        <AppText color={ink} style={styles.text}>
+        <AppText
+          color={ink}
+          maxFontSizeMultiplier={pinned ? PINNED_MAX_SCALE : undefined}
+          style={styles.text}>
           {title ? <AppText weight="semibold">{title}</AppText> : null}
           {title && text ? (stacked ? '\n' : ' ') : null}
           {text}

@@ -13,6 +13,7 @@ import {Card} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
 import {AppliedCoupon} from './AppliedCoupon';
 import {CouponField} from './CouponField';
+import {RewardsToggle} from './RewardsToggle';
 import {TotalsRows} from './TotalsRows';
 
 const QuoteFailure = (): ReactNode => {
@@ -45,6 +46,7 @@ export const CartBill = ({cart}: {cart: CartView}): ReactNode => {
       )}
       <TotalsRows bill={cart} couponCode={cart.coupon?.code} />
       <QuoteFailure />
+      <RewardsToggle cart={cart} />
       {cart.clubSavingCents > 0 && (
         <Notice
           tone="club"

@@ -23,6 +23,7 @@ export const BlockerNotice = ({
   return (
     <Notice
       stacked
+      pinned
       tone="error"
       icon={CircleAlert}
       title={describeProblem(blocker)}

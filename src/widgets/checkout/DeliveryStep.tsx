@@ -77,7 +77,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
       next={{...next, loading: booking.isPending, onPress: submitStep}}
       notice={
         booking.error && (
-          <Notice tone="error" icon={CircleAlert} text={describeError(booking.error)} />
+          <Notice pinned tone="error" icon={CircleAlert} text={describeError(booking.error)} />
         )
       }>
       <Card attached>

@@ -29,12 +29,15 @@ export const ReviewNotice = ({cart, seenCents, gap, error}: ReviewNoticeProps): 
   const refusal = error && !quoteOf(error) ? describeError(error) : undefined;
   if (refusal || gap) {
     const text = isUnanswered(error) ? t('review.unanswered') : undefined;
-    return <Notice stacked tone="error" icon={CircleAlert} title={refusal} text={text} {...gap} />;
+    return (
+      <Notice stacked pinned tone="error" icon={CircleAlert} title={refusal} text={text} {...gap} />
+    );
   }
   if (cart.totalCents === seenCents) return null;
   return (
     <Notice
       stacked
+      pinned
       tone="warning"
       icon={TriangleAlert}
       title={describeProblem({code: 'total_changed'})}

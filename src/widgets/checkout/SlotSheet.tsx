@@ -57,7 +57,7 @@ export const SlotSheet = ({address, heldId, onClose}: SlotSheetProps): ReactNode
   const footer = date && (
     <>
       {booking.error && (
-        <Notice tone="error" icon={CircleAlert} text={describeError(booking.error)} />
+        <Notice pinned tone="error" icon={CircleAlert} text={describeError(booking.error)} />
       )}
       <Button
         label={selected ? t('reserve', {slot: words.slot(selected)}) : t('choose')}

@@ -10,6 +10,7 @@ import {statusLook} from '../../features/orders/orderLooks';
 import {DELIVERY_STEPS} from '../../features/orders/timeline';
 import {useOrderHeadline} from '../../features/orders/useOrderHeadline';
 import {space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Captioned} from '../../shared/ui/Captioned';
 import {Card} from '../../shared/ui/Card';
 import {Icon} from '../../shared/ui/Icon';
@@ -19,7 +20,7 @@ import {Touchable} from '../../shared/ui/Touchable';
 import {StepBars} from './StepBars';
 
 const OrderProgress = ({order}: {order: Order}): ReactNode => {
-  const {t} = useTranslation('orders');
+  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const {status, headline} = useOrderHeadline(order);
   const {icon, hue} = statusLook(order);
@@ -30,8 +31,8 @@ const OrderProgress = ({order}: {order: Order}): ReactNode => {
       onPress={() => navigation.navigate('Order', {orderId: order.id})}
       style={styles.progress}>
       <View style={styles.row}>
-        <IconBadge glyph={icon} hue={hue} shape="circle" size={44} />
-        <Captioned title={headline} caption={`${status} · ${t('order', {folio: order.folio})}`} />
+        {!isLargeText && <IconBadge glyph={icon} hue={hue} shape="circle" size={44} />}
+        <Captioned title={headline} caption={`${order.folio} · ${status}`} />
         <Icon glyph={ChevronRight} color="quiet" size={20} />
       </View>
       {done > 0 && <StepBars done={done} total={DELIVERY_STEPS.length} />}

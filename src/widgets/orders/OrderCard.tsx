@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {bindUnits} from '../../features/catalogue/productWords';
 import {useFormat} from '../../features/localisation/useFormat';
 import {statusLook} from '../../features/orders/orderLooks';
 import {useOrderHeadline} from '../../features/orders/useOrderHeadline';
@@ -16,8 +17,8 @@ import {Icon} from '../../shared/ui/Icon';
 import {Touchable} from '../../shared/ui/Touchable';
 import {ProductPicture} from '../product/ProductPicture';
 
-const PICTURE = 48;
-const PICTURES = 3;
+const PICTURE_SIZE = 48;
+const MAX_PICTURE_COUNT = 3;
 
 export const OrderCard = memo(({order}: {order: Order}) => {
   const {t} = useTranslation(['orders', 'common']);
@@ -27,12 +28,12 @@ export const OrderCard = memo(({order}: {order: Order}) => {
   const {status, headline} = useOrderHeadline(order);
   const {icon, tone} = statusLook(order);
   const {lines} = order;
-  const shown = lines.length > PICTURES ? lines.slice(0, PICTURES - 1) : lines;
+  const shown = lines.length > MAX_PICTURE_COUNT ? lines.slice(0, MAX_PICTURE_COUNT - 1) : lines;
   return (
     <Touchable
       wide
       onPress={() => navigation.navigate('Order', {orderId: order.id})}
-      style={styles.place}>
+      style={styles.container}>
       <Card>
         <View style={styles.row}>
           <View style={styles.lead}>
@@ -46,7 +47,7 @@ export const OrderCard = memo(({order}: {order: Order}) => {
         <View style={styles.row}>
           <View style={[styles.lead, styles.pictures]}>
             {shown.map(line => (
-              <ProductPicture key={line.productId} product={line} size={PICTURE} />
+              <ProductPicture key={line.productId} product={line} size={PICTURE_SIZE} />
             ))}
             {shown !== lines && (
               <View aria-hidden style={styles.more}>
@@ -66,13 +67,16 @@ export const OrderCard = memo(({order}: {order: Order}) => {
           </View>
           <Icon glyph={ChevronRight} color="quiet" size={20} />
         </View>
+        <AppText variant="meta" color="secondary">
+          {t('contents', {name: bindUnits(lines[0]!.name), count: lines.length - 1})}
+        </AppText>
       </Card>
     </Touchable>
   );
 });
 
 const useStyles = createStyles(({colors, isLargeText}) => ({
-  place: {marginTop: space.sm},
+  container: {marginTop: space.sm},
   row: {
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
@@ -82,7 +86,7 @@ const useStyles = createStyles(({colors, isLargeText}) => ({
   lead: {flexGrow: 1, flexBasis: isLargeText ? '100%' : 0},
   pictures: {flexDirection: 'row', gap: 6},
   more: {
-    width: PICTURE,
+    width: PICTURE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,

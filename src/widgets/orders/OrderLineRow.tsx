@@ -2,6 +2,7 @@ import type {OrderLine} from '@patli/domain/api';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {bindUnits} from '../../features/catalogue/productWords';
 import {useFormat} from '../../features/localisation/useFormat';
 import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
@@ -22,9 +23,9 @@ export const OrderLineRow = ({line}: {line: OrderLine}): ReactNode => {
       <ProductPicture product={line} size={48} />
       <View style={styles.body}>
         <View style={styles.words}>
-          <AppText weight="semibold">{line.name}</AppText>
+          <AppText weight="semibold">{bindUnits(line.name)}</AppText>
           <AppText variant="meta" color="secondary">
-            {`${line.presentation}\n${facts.filter(Boolean).join(' · ')}`.trim()}
+            {`${bindUnits(line.presentation)}\n${facts.filter(Boolean).join(' · ')}`.trim()}
           </AppText>
         </View>
         <AppText weight="medium">{money(line.qty * line.unitPriceCents)}</AppText>

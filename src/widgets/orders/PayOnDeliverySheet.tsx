@@ -40,7 +40,7 @@ export const PayOnDeliverySheet = ({
       onClose={onClose}
       footer={
         <>
-          {error && <Notice tone="error" icon={CircleAlert} text={describeError(error)} />}
+          {error && <Notice pinned tone="error" icon={CircleAlert} text={describeError(error)} />}
           <Button
             label={t('confirm')}
             detail={money(totalCents)}
