@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {queryClient} from '../../features/api/http/queryClient';
 import {space} from '../../shared/theme/metrics';
+import {DeferredContent} from '../../shared/ui/DeferredContent';
 import {Screen} from '../../shared/ui/Screen';
 import {SectionHeader} from '../../shared/ui/SectionHeader';
 import {StatusBarShade, useScrollTracking} from '../../shared/ui/StatusBarShade';
@@ -34,11 +35,13 @@ export const HomeScreen = (): ReactNode => {
             <SectionHeader title={t('categories')} />
             <CategoryTiles />
           </View>
-          <BuyAgainShelf />
-          <View>
-            <SectionHeader title={t('more')} />
-            <HomeServices />
-          </View>
+          <DeferredContent>
+            <BuyAgainShelf />
+            <View>
+              <SectionHeader title={t('more')} />
+              <HomeServices />
+            </View>
+          </DeferredContent>
         </View>
       </ScrollView>
       <StatusBarShade offset={offset} />

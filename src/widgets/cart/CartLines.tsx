@@ -1,4 +1,5 @@
-import {Fragment, type ReactNode} from 'react';
+import {MAX_CART_LINES} from '@patli/domain';
+import {Fragment, type ReactNode, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {space} from '../../shared/theme/metrics';
@@ -9,32 +10,38 @@ import {UnpaidOrderNotice} from '../orders/UnpaidOrderNotice';
 import {CartLineRow} from './CartLineRow';
 import {NationalProgress} from './NationalProgress';
 
-export const CartLines = ({cart}: {cart: CartView}): ReactNode => (
-  <Card attached style={styles.card}>
-    <View style={styles.delivery}>
-      <UnpaidOrderNotice />
-      <DestinationNotice />
-      {cart.zoneType === 'national' && cart.isComplete && (
-        <NationalProgress blockers={cart.blockers} />
-      )}
-    </View>
-    {cart.items.map((item, index) => (
-      <Fragment key={item.productId}>
-        {index > 0 && (
-          <View style={styles.rule}>
-            <Divider />
-          </View>
+/** Enough to fill the viewport. The rest mount after the first paint. */
+const INITIAL_LINE_COUNT = 7;
+
+export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
+  const lineCount = useDeferredValue(MAX_CART_LINES, INITIAL_LINE_COUNT);
+  return (
+    <Card attached style={styles.card}>
+      <View style={styles.delivery}>
+        <UnpaidOrderNotice />
+        <DestinationNotice />
+        {cart.zoneType === 'national' && cart.isComplete && (
+          <NationalProgress blockers={cart.blockers} />
         )}
-        <CartLineRow {...item} />
-      </Fragment>
-    ))}
-    {cart.items.some(item => item.product.requiresPrescription) && (
-      <View style={styles.notice}>
-        <PrescriptionNotice />
       </View>
-    )}
-  </Card>
-);
+      {cart.items.slice(0, lineCount).map((item, index) => (
+        <Fragment key={item.productId}>
+          {index > 0 && (
+            <View style={styles.rule}>
+              <Divider />
+            </View>
+          )}
+          <CartLineRow {...item} />
+        </Fragment>
+      ))}
+      {cart.items.some(item => item.product.requiresPrescription) && (
+        <View style={styles.notice}>
+          <PrescriptionNotice />
+        </View>
+      )}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingHorizontal: 0, paddingBottom: space.xs, overflow: 'hidden'},

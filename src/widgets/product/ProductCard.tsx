@@ -10,6 +10,7 @@ import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/Touchable';
+import {areProductPropsEqual} from './areProductPropsEqual';
 import {CardFooter} from './CardFooter';
 import {CARD, useCardLayout} from './cardLayout';
 import {HeartButton} from './HeartButton';
@@ -50,7 +51,7 @@ export const ProductCard = memo(({product}: {product: Product}) => {
       <HeartButton product={product} style={styles.heart} />
     </View>
   );
-});
+}, areProductPropsEqual);
 
 const useStyles = createStyles(({colors}) => ({
   card: {

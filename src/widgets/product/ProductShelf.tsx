@@ -1,5 +1,5 @@
 import type {Product} from '@patli/domain/api';
-import type {ReactNode} from 'react';
+import {type ReactNode, useDeferredValue} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../../shared/theme/metrics';
 import {Shimmer} from '../../shared/ui/Skeleton';
@@ -7,15 +7,18 @@ import {CARD, useCardLayout} from './cardLayout';
 import {ProductCard} from './ProductCard';
 import {ProductCardSkeleton} from './ProductCardSkeleton';
 
-const MOST_CARDS = 10;
+const MAX_CARD_COUNT = 10;
+/** Enough to fill the viewport. The rest mount after the first paint. */
+const INITIAL_CARD_COUNT = 3;
 
 /** The first few products in a row that scrolls sideways. Without products it is a skeleton. */
 export const ProductShelf = ({products}: {products: readonly Product[] | undefined}): ReactNode => {
   const cell = {width: useCardLayout().shelfWidth};
+  const cardCount = useDeferredValue(MAX_CARD_COUNT, INITIAL_CARD_COUNT);
   if (!products) {
     return (
       <Shimmer style={[styles.row, styles.clipped]}>
-        {[0, 1, 2].map(index => (
+        {Array.from({length: INITIAL_CARD_COUNT}, (_, index) => (
           <View key={index} style={cell}>
             <ProductCardSkeleton />
           </View>
@@ -31,7 +34,7 @@ export const ProductShelf = ({products}: {products: readonly Product[] | undefin
       snapToInterval={cell.width + CARD.gap}
       style={styles.shelf}
       contentContainerStyle={styles.row}>
-      {products.slice(0, MOST_CARDS).map(product => (
+      {products.slice(0, cardCount).map(product => (
         <View key={product.id} style={cell}>
           <ProductCard product={product} />
         </View>
