@@ -4,18 +4,10 @@ import {type RootState, stateRestored, store} from './store';
 
 type SliceName = keyof RootState;
 
-/** Raising a version drops that slice's saved state. A new top-level field needs no raise. */
-const VERSIONS: Record<SliceName, number> = {
-  session: 1,
-  preferences: 1,
-  cart: 1,
-  destination: 1,
-  favourites: 1,
-  checkout: 1,
-  recentSearches: 1,
-};
-const SLICES = Object.keys(VERSIONS) as SliceName[];
+/** Raising it needs a migration in `readSlice`. A new top-level field needs neither. */
+const STORAGE_VERSION = 1;
 const DEFAULTS = store.getState();
+const SLICES = Object.keys(DEFAULTS) as SliceName[];
 
 // A key for each slice, so that a damaged one costs no other.
 const keyOf = (name: SliceName): string => `patli.${name}`;
@@ -26,7 +18,7 @@ let lastWrite = Promise.resolve();
 const readSlice = async (name: SliceName): Promise<object> => {
   try {
     const entry = JSON.parse((await AsyncStorage.getItem(keyOf(name))) ?? '{}');
-    return entry.version === VERSIONS[name] ? {...DEFAULTS[name], ...entry.state} : DEFAULTS[name];
+    return entry.version === STORAGE_VERSION ? {...DEFAULTS[name], ...entry.state} : DEFAULTS[name];
   } catch {
     return DEFAULTS[name];
   }
@@ -42,7 +34,7 @@ const writeChanges = async (): Promise<void> => {
   const state = store.getState();
   const entries = SLICES.filter(name => state[name] !== saved[name]).map(name => [
     keyOf(name),
-    JSON.stringify({version: VERSIONS[name], state: state[name]}),
+    JSON.stringify({version: STORAGE_VERSION, state: state[name]}),
   ]);
   if (entries.length > 0) await AsyncStorage.setMany(Object.fromEntries(entries));
   saved = state;
