@@ -9,7 +9,7 @@ export default defineProject({
   ],
   test: {
     name: 'server',
-    // Worker threads load their TypeScript through Node, not through Vite.
+    // The import worker loads its TypeScript through Node, not through Vite.
     execArgv: ['--import', new URL('../dev/register.js', import.meta.url).href],
     globalSetup: 'test/support/templateDatabase.ts',
     setupFiles: '../domain/test/seedProperties.ts',

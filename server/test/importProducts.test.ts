@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {importResultSchema, MAX_IMPORT_BYTES, MAX_SHEET_ROWS} from '@patli/domain/api';
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {expect, onTestFinished, test} from 'vitest';
 import {lockCatalogue} from '../src/catalogue/lockCatalogue.ts';
 import {addProduct, addProducts} from './support/catalogue.ts';
@@ -154,6 +154,28 @@ test.each([
   ['too_many_rows', () => zipSync({'sheet.xml': new Uint8Array(101 * 1024 * 1024)}, {level: 1})],
 ])('a file is refused as %s', async (code, make) => {
   expect((await faults(await make())).map(fault => fault[2])).toEqual([code]);
+});
+
+test.each(['#N/A', '#N/D', '#¡REF!', '#¿NOMBRE?', '#DIV/0!'])(
+  'the formula error %s is not loaded as a brand',
+  async text => {
+    expect(await faults(['sku,marca', `A-1,${text}`])).toEqual([[2, 'marca', 'formula_error']]);
+  },
+);
+
+test("a workbook's error cell is rejected instead of read as blank", async () => {
+  const entries = unzipSync(
+    await workbook([
+      ['sku', 'nombre', 'categoría', 'precio', 'receta'],
+      ['E-1', 'Losartán', 'Medicamentos', 60, 0],
+    ]),
+  );
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const errorCell = '<c r="E2" t="e"><f>NA()</f><v>#N/A</v></c>';
+  entries[sheetPath] = strToU8(
+    strFromU8(entries[sheetPath]).replace(/<c r="E2".*?<\/c>/, errorCell),
+  );
+  expect(await faults(zipSync(entries))).toEqual([[2, 'receta', 'formula_error']]);
 });
 
 test('a file over the size limit, or of no known kind, is refused', async () => {

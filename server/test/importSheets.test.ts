@@ -147,6 +147,32 @@ describe('postcodes', () => {
     });
   });
 
+  test.each([
+    [
+      'mixed line endings',
+      line('Juárez').replace('\n', '\r\n') + line('La Roma') + line('Tabacalera'),
+    ],
+    [
+      'quoted cells',
+      ['Juárez', 'La Roma', 'Tabacalera']
+        .map(line)
+        .join('')
+        .replace(/[^\t\n]+/g, '"$&"'),
+    ],
+    ['no-break spaces', ['Juárez', 'La\u00a0Roma', 'Tabacalera'].map(line).join('')],
+  ])('a copy with %s gives the same neighbourhoods', async (_variant, text) => {
+    await load('postcodes', text.replaceAll('06700', '06600'));
+    expect((await server.get('/postcodes/06600')).body.neighbourhoods).toEqual([
+      'Juárez',
+      'La Roma',
+      'Tabacalera',
+    ]);
+  });
+
+  test('a line whose columns are shifted by an extra tab is rejected', async () => {
+    expect(await faults('postcodes', line('Roma\tNorte'))).toEqual([[1, null, 'not_geonames']]);
+  });
+
   test("another country's line is refused", async () => {
     expect(await faults('postcodes', line('Roma') + line('Waterbury').replace('MX', 'US'))).toEqual(
       [[2, null, 'not_geonames']],

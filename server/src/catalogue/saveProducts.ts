@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import {barcodeKey, foldText} from '@patli/domain';
 import type {ProductInput, ProductRecord} from '@patli/domain/api';
 import {statement} from '../database/statement.ts';
@@ -63,7 +64,20 @@ const saveBarcodes = async (tx: Session, changes: Change<ProductRecord>[]): Prom
   await tx.query(ADD_BARCODES, [added.map(({key}) => key), added.map(({id}) => id)]);
 };
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
+
+const serializeBatch = (changes: Change<ProductRecord>[], start: number): string =>
+  JSON.stringify(
+    changes.slice(start, start + BATCH_SIZE).map(({after}) => ({
+      sortName: foldText(after.name),
+      formula: formulaOf(after),
+      search: productLexemes(after).join(' '),
+      ...after,
+    })),
+  );
+
+const changesOnlyPrice = ({before, after}: Change<ProductRecord>): boolean =>
+  before !== undefined && isDeepStrictEqual(before, {...after, priceCents: before.priceCents});
 
 /** The only writer of products: it keeps barcodes and search in step. Needs `lockCatalogue`. */
 export const saveProducts = async (
@@ -71,16 +85,17 @@ export const saveProducts = async (
   changes: Change<ProductRecord>[],
   onProgress?: (saved: number) => void,
 ): Promise<void> => {
+  let batchJson = serializeBatch(changes, 0);
   for (let start = 0; start < changes.length; start += BATCH_SIZE) {
-    const rows = changes.slice(start, start + BATCH_SIZE).map(({after}) => ({
-      ...after,
-      sortName: foldText(after.name),
-      formula: formulaOf(after),
-      search: productLexemes(after).join(' '),
-    }));
-    await tx.query(UPSERT, [JSON.stringify(rows)]);
-    onProgress?.(start + rows.length);
+    const upsert = tx.query(UPSERT, [batchJson]);
+    // The next batch is serialised while PostgreSQL writes this one.
+    batchJson = serializeBatch(changes, start + BATCH_SIZE);
+    await upsert;
+    onProgress?.(Math.min(start + BATCH_SIZE, changes.length));
   }
   await saveBarcodes(tx, changes);
-  await updateVocabulary(tx, changes);
+  await updateVocabulary(
+    tx,
+    changes.filter(change => !changesOnlyPrice(change)),
+  );
 };

@@ -53,10 +53,10 @@ export const planRows = <Row, Value>(
       return fields[field];
     };
     const step = faults.attempt({row, column: titleOf(keyField)}, () => {
-      const {key, ...planned} = planRow({fields, need});
+      const {key, subjectId, label, before, after} = planRow({fields, need});
       if (firstRows.has(key)) throw refusal('repeated_row', {other: String(firstRows.get(key))});
       firstRows.set(key, row);
-      return {...planned, row};
+      return {row, subjectId, label, before, after};
     });
     return step ? [step] : [];
   });

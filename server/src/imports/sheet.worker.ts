@@ -1,5 +1,10 @@
-import type {MessagePort} from 'node:worker_threads';
-import type {ExportQuery, ImportResult, SheetKind, TemplateQuery} from '@patli/domain/api';
+import type {
+  ExportQuery,
+  ImportProgress,
+  ImportResult,
+  SheetKind,
+  TemplateQuery,
+} from '@patli/domain/api';
 import {Client} from 'pg';
 import {columnParsers} from '../database/columnParsers.ts';
 import {queryOn} from '../database/statement.ts';
@@ -14,13 +19,18 @@ export type Task =
 
 export type Outcomes = {import: ImportResult; export: Uint8Array; template: Uint8Array};
 
-export type WorkerInput = {task: Task; databaseUrl: string; progress: MessagePort};
+export type WorkerInput = {task: Task; databaseUrl: string};
 
-/** A refusal travels as data, since an error loses its class between threads. */
-export type WorkerReply<Outcome = unknown> =
-  {outcome: Outcome} | {refused: Pick<ApiError, 'code' | 'message' | 'details'>};
+/** An `ApiError` is sent as plain data, since serialisation drops an error's class and fields. */
+export type TaskResult =
+  {outcome: unknown} | {refused: Pick<ApiError, 'code' | 'message' | 'details'>} | {error: unknown};
 
-const perform = async ({task, databaseUrl, progress}: WorkerInput): Promise<unknown> => {
+export type WorkerReply = {result: TaskResult; rssGrowthBytes: number};
+export type WorkerMessage = {progress: ImportProgress} | WorkerReply;
+
+const sendMessage = (message: WorkerMessage): void => void process.send!(message);
+
+const runTask = async ({task, databaseUrl}: WorkerInput): Promise<unknown> => {
   if (task.type === 'template') return SHEETS[task.kind].template(task.query);
   const client = new Client({
     connectionString: databaseUrl,
@@ -30,18 +40,24 @@ const perform = async ({task, databaseUrl, progress}: WorkerInput): Promise<unkn
   await client.connect();
   try {
     return task.type === 'import'
-      ? await runImport(client, task, note => progress.postMessage(note))
+      ? await runImport(client, task, progress => sendMessage({progress}))
       : await SHEETS[task.kind].export({query: queryOn(client)}, task.query, task.now);
   } finally {
     await client.end();
   }
 };
 
-export default async (input: WorkerInput): Promise<WorkerReply> => {
-  try {
-    return {outcome: await perform(input)};
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    return {refused: {code: error.code, message: error.message, details: error.details}};
-  }
-};
+const toFailedResult = (error: unknown): TaskResult =>
+  error instanceof ApiError
+    ? {refused: {code: error.code, message: error.message, details: error.details}}
+    : {error};
+
+const initialRssBytes = process.memoryUsage.rss();
+
+process.on('message', async (input: WorkerInput) => {
+  const result = await runTask(input).then(outcome => ({outcome}), toFailedResult);
+  sendMessage({result, rssGrowthBytes: process.memoryUsage.rss() - initialRssBytes});
+});
+process.on('disconnect', () => process.exit());
+// These signals reach the whole process group. The server stops this process after its requests end.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

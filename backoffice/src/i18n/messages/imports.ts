@@ -15,6 +15,7 @@ const SPANISH_FAULTS: Record<ImportFaultCode, string> = {
     'La fila tiene más celdas que el encabezado. Pon entre comillas los valores con separador',
   required: 'Falta este dato',
   garbled_text: '"%{value}" tiene caracteres dañados. Expórtalo de nuevo desde su origen en UTF-8',
+  formula_error: 'La celda muestra el error de fórmula %{value}. Corrígela o escribe el valor',
   scientific_notation:
     'La hoja de cálculo abrevió este código a %{value} y perdió dígitos. Da formato de texto a la columna y captúralo de nuevo',
   bad_price: '"%{value}" no es un precio. Escribe pesos con hasta dos decimales, como 1234.50',
@@ -70,6 +71,7 @@ export const importMessages = {
       'Todo está al día: este archivo no cambia nada.',
       'Everything is up to date: this file changes nothing.',
     ],
+    noRows: ['El archivo solo tiene el encabezado.', 'The file has only its header.'],
     ignored: ['Columnas que no se leen: %{columns}', 'Columns that are not read: %{columns}'],
     andMore: ['Y %{count} más', 'And %{count} more'],
     faultCount: [
@@ -99,8 +101,8 @@ export const importMessages = {
         'A row for each postcode (06700) or prefix (067*), with its type and its branch.',
       ],
       postcodes: [
-        'El archivo MX.txt de GeoNames, que viene en download.geonames.org/export/zip/MX.zip. Con él, la app sugiere la colonia al escribir un código postal.',
-        "GeoNames' MX.txt, which is inside download.geonames.org/export/zip/MX.zip. With it, the app suggests neighbourhoods for a postcode.",
+        'El archivo MX.zip de GeoNames, tal como se descarga de download.geonames.org/export/zip. Con él, la app sugiere la colonia al escribir un código postal.',
+        "GeoNames' MX.zip, as it comes from download.geonames.org/export/zip. With it, the app suggests neighbourhoods for a postcode.",
       ],
     },
     rules: ['En cualquier archivo', 'In any file'],

@@ -4,10 +4,12 @@ import {parse} from 'csv-parse/sync';
 import {statement} from '../../database/statement.ts';
 import {type FaultList, refusal} from '../faults.ts';
 import type {Importer} from '../plan.ts';
-import {decodeText, isZip, tooLarge, unzip} from '../sheets/fileContent.ts';
+import {decodeText, isZip, LINE_ENDINGS, tooLarge, unzip} from '../sheets/fileContent.ts';
+import {textOf} from '../sheets/readTable.ts';
 
 const FILE_NAME = 'MX.txt';
 const MAX_LINES = 300_000;
+const COLUMN_COUNT = 12;
 
 const CURRENT = statement<PostcodeInfo>('SELECT postcode, city, neighbourhoods FROM postcodes');
 
@@ -18,24 +20,26 @@ const UPSERT = statement(`
 
 type Area = {row: number; city: string | null; names: Set<string>};
 
-/** GeoNames gives one neighbourhood a line, with tabs, no header and no quoting. */
+/** GeoNames' file has one tab-separated line for each neighbourhood, and no header. */
 const readAreas = (bytes: Uint8Array, faults: FaultList): Map<string, Area> => {
-  const file = isZip(bytes) ? unzip(bytes, [FILE_NAME])[FILE_NAME] : bytes;
+  const file = isZip(bytes) ? unzip(bytes, name => name === FILE_NAME)[FILE_NAME] : bytes;
   if (!file?.length) throw refusal('not_geonames');
   const areas = new Map<string, Area>();
-  parse(decodeText(file), {
+  const text = decodeText(file);
+  parse(text, {
     delimiter: '\t',
-    quote: false,
+    record_delimiter: LINE_ENDINGS,
+    // GeoNames' names may hold bare quotes. A copy that a spreadsheet quoted starts with one.
+    quote: text.startsWith('"'),
     relax_column_count: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     on_record: (cells, {lines: row}) => {
       if (row > MAX_LINES) throw tooLarge(MAX_LINES);
-      const [country, code = '', name, , , municipality] = cells
-        .slice(0, 6)
-        .map(cell => cell.trim().normalize());
+      const [country, code = '', name, , , municipality] = cells.slice(0, 6).map(textOf);
       const postcode = code.length === 4 ? `0${code}` : code;
-      if (country === 'MX' && isPostcode(postcode) && name && !cells.join().includes('\0')) {
+      const isWellFormed = cells.length <= COLUMN_COUNT && !cells.join().includes('\0');
+      if (isWellFormed && country === 'MX' && isPostcode(postcode) && name) {
         const area = areas.get(postcode) ?? {row, city: municipality || null, names: new Set()};
         areas.set(postcode, area);
         area.names.add(name);

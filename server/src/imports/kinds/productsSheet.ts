@@ -8,8 +8,9 @@ import {type Job, planRows, type SheetFormat, type Step} from '../plan.ts';
 import {PRODUCT_COLUMNS, type ProductRow} from './productColumns.ts';
 import {barcodeOwners} from './productFinder.ts';
 
-const CURRENT = statement<ProductRecord & {code: string}>(`
-  SELECT code, ${recordColumnsSql('p')}
+// JSON.parse builds more compact objects than the driver's row parser does.
+const CURRENT = statement<{code: string; product: ProductRecord}>(`
+  SELECT code, (SELECT to_json(fields) FROM (SELECT ${recordColumnsSql('p')}) fields) AS product
   FROM unnest($1::text[]) code JOIN products p ON upper(p.sku) = upper(code)`);
 
 const ZERO_PADDED = statement<{bare: string; sku: string}>(
@@ -64,7 +65,7 @@ export const productsSheet: SheetFormat<ProductRow, ProductRecord> = {
 
   async plan(table, job) {
     const found = await job.tx.query(CURRENT, [table.rows.flatMap(({fields}) => fields.sku ?? [])]);
-    const current = new Map(found.map(({code, ...product}) => [code, product]));
+    const current = new Map(found.map(({code, product}) => [code, product]));
     const padded = new Map((await job.tx.query(ZERO_PADDED)).map(({bare, sku}) => [bare, sku]));
 
     const steps = planRows(table, {faults: job.faults, keyField: 'sku'}, ({fields, need}) => {

@@ -4,6 +4,9 @@ import {Refusal, refusal} from '../faults.ts';
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 
+/** Without an explicit list, csv-parse recognises only the first line ending that it finds. */
+export const LINE_ENDINGS = ['\r\n', '\n', '\r'];
+
 export const tooLarge = (rows = MAX_SHEET_ROWS): Refusal =>
   refusal('too_many_rows', {other: rows.toLocaleString('en-US')});
 
@@ -16,14 +19,14 @@ export const isZip = (bytes: Uint8Array): boolean => startsWith(bytes, '504b0304
 export const isWorkbook = (bytes: Uint8Array): boolean =>
   isZip(bytes) || startsWith(bytes, 'd0cf11e0');
 
-/** The named entries of an archive, refusing one that would unpack to too much. */
-export const unzip = (bytes: Uint8Array, names: string[]): Unzipped => {
+/** Extracts the entries whose name passes `filter`. Throws if the archive exceeds MAX_UNPACKED_BYTES. */
+export const unzip = (bytes: Uint8Array, filter: (name: string) => boolean): Unzipped => {
   let unpacked = 0;
   try {
     return unzipSync(bytes, {
       filter: ({name, originalSize}) => {
         if ((unpacked += originalSize) > MAX_UNPACKED_BYTES) throw tooLarge();
-        return names.includes(name);
+        return filter(name);
       },
     });
   } catch (error) {

@@ -3,21 +3,26 @@ import {CsvError, type Options, parse} from 'csv-parse/sync';
 import readWorkbook from 'read-excel-file/universal';
 import {refusal} from '../faults.ts';
 import type {Cell, Columns} from './column.ts';
-import {decodeText, isWorkbook, tooLarge, unzip} from './fileContent.ts';
+import {convertErrorCellsToText} from './errorCells.ts';
+import {decodeText, isWorkbook, LINE_ENDINGS, tooLarge} from './fileContent.ts';
 import {bestHeaded, type Header, HEADER_SEARCH_ROWS} from './findHeader.ts';
 
-/** Every row of the file, empty ones too, so that an index gives the number that a spreadsheet shows. */
-type Grid<Row> = {data: Cell[][]; header: Header<Row>};
+type Grid<Row> = {
+  header: Header<Row>;
+  /** Visits empty rows too, so `rowIndex + 1` is the row number that a spreadsheet shows. */
+  forEachRow: (visit: (cells: Cell[], rowIndex: number) => void) => void;
+};
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Leaves room for empty rows. */
 const MAX_LINES = MAX_SHEET_ROWS * 3;
 const ENDLESS_LINE = /^.{100001}/m;
 
-const parseCsv = (text: string, options: Options): string[][] => {
+const parseCsv = (content: string | Uint8Array, options: Options): string[][] => {
   try {
-    return parse(text, {
-      record_delimiter: ['\r\n', '\n', '\r'],
+    return parse(content, {
+      bom: true,
+      record_delimiter: LINE_ENDINGS,
       relax_column_count: true,
       relax_quotes: true,
       // A tab counts as a space, so trimming would swallow an empty cell.
@@ -42,21 +47,30 @@ const readCsv = <Row>(bytes: Uint8Array, columns: Columns<Row>): Grid<Row> => {
     }),
   }));
   const {delimiter, header} = bestHeaded(openings, columns)[0]!;
-  const data = parseCsv(text, {delimiter, to: MAX_LINES + 1});
-  if (data.length > MAX_LINES) throw tooLarge();
-  return {data, header};
+  const forEachRow: Grid<Row>['forEachRow'] = visit => {
+    let rowIndex = 0;
+    parseCsv(bytes, {
+      delimiter,
+      // Returning null keeps the parser from accumulating the records.
+      on_record: cells => {
+        if (rowIndex === MAX_LINES) throw tooLarge();
+        visit(cells, rowIndex++);
+        return null;
+      },
+    });
+  };
+  return {header, forEachRow};
 };
 
 const readXlsx = async <Row>(bytes: Uint8Array, columns: Columns<Row>): Promise<Grid<Row>> => {
-  // Unpacking nothing still checks the unpacked size.
-  unzip(bytes, []);
-  const sheets = await readWorkbook(bytes).catch(() => {
+  const sheets = await readWorkbook(convertErrorCellsToText(bytes)).catch(() => {
     throw refusal('unreadable_workbook');
   });
   const headed = bestHeaded(sheets as {sheet: string; data: Cell[][]}[], columns);
   if (headed.length > 1)
     throw refusal('several_sheets', {other: headed.map(({sheet}) => sheet).join(', ')});
-  return headed[0]!;
+  const {header, data} = headed[0]!;
+  return {header, forEachRow: visit => data.forEach(visit)};
 };
 
 export const readGrid = async <Row>(

@@ -17,7 +17,7 @@ export type Table<Row> = {
 };
 
 /** A cell's text, without the marks that keep a spreadsheet from taking it for a number or formula. */
-const textOf = (cell: Cell | undefined): string =>
+export const textOf = (cell: Cell | undefined): string =>
   (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''))
     .normalize()
     .replace(/[\u00a0\u202f]/g, ' ')
@@ -28,9 +28,12 @@ const textOf = (cell: Cell | undefined): string =>
 
 // What is left of an accent after some program read the text in the wrong encoding.
 const GARBLED = /\ufffd|[^\P{Cc}\t\n]|Ã[\u0080-\u00bf‘“‰š]/u;
+/** Matches #N/A, #DIV/0!, #NAME? and the like, and their Spanish forms such as #N/D and #¡VALOR!. */
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u;
 
 const readCell = (column: Column<unknown>, text: string, cell: Cell): unknown => {
   if (GARBLED.test(text)) throw refusal('garbled_text');
+  if (FORMULA_ERROR.test(text)) throw refusal('formula_error');
   return column.read(text, cell);
 };
 
@@ -40,7 +43,7 @@ export const readTable = async <Row>(
   {columns, needs}: {columns: Columns<Row>; needs: (keyof Row)[][]},
   faults: FaultList,
 ): Promise<Table<Row>> => {
-  const {data, header} = await readGrid(bytes, columns);
+  const {header, forEachRow} = await readGrid(bytes, columns);
   const {rowIndex, titles, positions} = header;
   const has = (field: keyof Row): boolean => positions.has(field);
   const titleOf = (field: keyof Row): string =>
@@ -55,38 +58,41 @@ export const readTable = async <Row>(
   }
   faults.throwIfAny();
 
-  const headerLine = data[rowIndex]!.map(textOf).join('');
-  const lines = data.slice(rowIndex + 1).flatMap((cells, at) => {
-    const texts = cells.map(textOf);
-    return ['', headerLine].includes(texts.join(''))
-      ? []
-      : [{row: rowIndex + at + 2, cells, texts}];
-  });
-  if (lines.length > MAX_SHEET_ROWS) throw tooLarge();
-
-  const present = columnList(columns).flatMap(([field, column]) =>
-    (positions.get(field) ?? []).map(at => ({field, column, at})),
+  const readColumns = columnList(columns).flatMap(([field, column]) =>
+    (positions.get(field) ?? []).map(index => ({field, column, index})),
   );
-  const rows = lines.flatMap(({row, cells, texts}): TableRow<Row>[] => {
+
+  /** Returns undefined, after adding its faults, for a row with an unreadable cell. */
+  const readFields = (row: number, cells: Cell[], texts: string[]): Partial<Row> | undefined => {
     if (texts.slice(titles.length).some(Boolean)) {
       faults.add('extra_cells', {row});
-      return [];
+      return undefined;
     }
-    const entries = present
-      .filter(({at}) => texts[at])
-      .map(({field, column, at}) => [
-        field,
-        faults.attempt({row, column: titles[at], value: texts[at]}, () =>
-          readCell(column, texts[at]!, cells[at]!),
-        ),
-      ]);
-    return entries.some(([, value]) => value === undefined)
-      ? []
-      : [{row, fields: Object.fromEntries(entries)}];
+    const fields: Record<string, unknown> = {};
+    for (const {field, column, index} of readColumns) {
+      const text = texts[index];
+      if (!text) continue;
+      fields[field] = faults.attempt({row, column: titles[index], value: text}, () =>
+        readCell(column, text, cells[index]!),
+      );
+    }
+    return Object.values(fields).includes(undefined) ? undefined : (fields as Partial<Row>);
+  };
+
+  const headerLine = titles.map(textOf).join('');
+  const rows: TableRow<Row>[] = [];
+  let dataRowCount = 0;
+  forEachRow((cells, index) => {
+    const texts = cells.map(textOf);
+    const line = texts.join('');
+    if (index <= rowIndex || line === '' || line === headerLine) return;
+    if (++dataRowCount > MAX_SHEET_ROWS) throw tooLarge();
+    const fields = readFields(index + 1, cells, texts);
+    if (fields) rows.push({row: index + 1, fields});
   });
 
   const ignoredColumns = titles.filter(
-    (title, index) => title && !present.some(({at}) => at === index),
+    (title, titleIndex) => title && !readColumns.some(({index}) => index === titleIndex),
   );
   return {rows, titleOf, has, ignoredColumns};
 };

@@ -13,6 +13,7 @@ export const IMPORT_FAULTS = {
   extra_cells: 'The row has more cells than the header. Put quotes around values with a separator',
   required: 'A value is required',
   garbled_text: '"{value}" has damaged characters. Export it again from its source as UTF-8',
+  formula_error: 'The cell shows the formula error {value}. Correct the formula, or type the value',
   scientific_notation:
     'A spreadsheet shortened this code to {value} and lost digits. Format the column as text and enter it again',
   bad_price: '"{value}" is not a price. Write pesos with at most two decimals, such as 1234.50',
