@@ -27,6 +27,11 @@ const saveScreenshots = async (page: Page, name: string, {scrollFraction}: Captu
   await writeContactSheet(name, images);
 };
 
+/** Runs in the page. A stalled request must stay pending for as long as a capture takes. */
+const disableRequestTimeouts = () => {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {set: () => {}});
+};
+
 /**
  * Adds `capture(name)`, which scans the screen's current state with axe. When the
  * `savesScreenshots` option is set, it also saves that state in every variant.
@@ -34,10 +39,12 @@ const saveScreenshots = async (page: Page, name: string, {scrollFraction}: Captu
 export const test = base.extend<{
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }>({
-  capture: ({page, savesScreenshots}, use) =>
-    use(async (name, options = {}) => {
+  capture: async ({page, savesScreenshots}, use) => {
+    await page.addInitScript(disableRequestTimeouts);
+    await use(async (name, options = {}) => {
       if (savesScreenshots) await saveScreenshots(page, name, options);
       await applyVariant(page, DEFAULT_VARIANT);
       await expectNoAxeViolations(page, name);
-    }),
+    });
+  },
 });

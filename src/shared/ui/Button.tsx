@@ -48,6 +48,7 @@ export const Button = ({
   const {colors, gradients, isLargeText} = useTheme();
   const {ink, tint} = disabled ? ({ink: 'secondary', tint: 'track'} as const) : LOOKS[variant];
   const text = {variant: compact ? 'body' : 'label', weight: 'semibold', color: ink} as const;
+  const showsIcon = icon && (compact || !isLargeText);
   return (
     <Touchable
       wide={!compact}
@@ -65,7 +66,7 @@ export const Button = ({
       {variant === 'primary' && !disabled && (
         <Gradient colors={gradients.button} direction="horizontal" />
       )}
-      {loading ? <Spinner color={ink} /> : icon && <Icon glyph={icon} color={ink} size={19} />}
+      {loading ? <Spinner color={ink} /> : showsIcon && <Icon glyph={icon} color={ink} size={19} />}
       <AppText
         {...text}
         style={detail === undefined || isLargeText ? styles.label : styles.leadingLabel}>

@@ -17,6 +17,8 @@ type ConfirmSheetProps = {
   error?: string;
   onConfirm: () => void;
   onClose: () => void;
+  /** Rendered between `text` and the buttons. */
+  children?: ReactNode;
 };
 
 /** Asks before something that cannot be undone. */
@@ -27,6 +29,7 @@ export const ConfirmSheet = ({
   loading,
   error,
   onConfirm,
+  children,
   ...sheet
 }: ConfirmSheetProps): ReactNode => {
   const {t} = useTranslation('common');
@@ -35,6 +38,7 @@ export const ConfirmSheet = ({
       <AppText variant="item" weight="regular" color="secondary">
         {text}
       </AppText>
+      {children}
       {error ? <Notice tone="error" icon={CircleAlert} text={error} /> : null}
       <Button variant="danger" label={confirmLabel} loading={loading} onPress={onConfirm} />
       <Button variant="neutral" label={keepLabel ?? t('cancel')} onPress={sheet.onClose} />

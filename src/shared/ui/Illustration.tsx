@@ -8,7 +8,15 @@ import {IconBadge} from './IconBadge';
 
 /** An icon in a scatter of capsules and leaves: the picture of an empty, failed or finished state. */
 export const Illustration = ({glyph, hue}: {glyph: LucideIcon; hue: Hue}): ReactNode => {
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
+  // At large text sizes the full drawing would push the state's action off the screen.
+  if (isLargeText) {
+    return (
+      <View style={styles.compact}>
+        <IconBadge glyph={glyph} hue={hue} size={64} />
+      </View>
+    );
+  }
   return (
     <View aria-hidden style={styles.scene}>
       <Svg width={220} height={168} style={styles.scatter}>
@@ -32,5 +40,6 @@ export const Illustration = ({glyph, hue}: {glyph: LucideIcon; hue: Hue}): React
 
 const styles = StyleSheet.create({
   scene: {width: 220, height: 168, alignSelf: 'center', alignItems: 'center', paddingTop: 28},
+  compact: {alignSelf: 'center'},
   scatter: {position: 'absolute', top: 0, left: 0},
 });
