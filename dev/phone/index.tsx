@@ -5,6 +5,7 @@ import {name} from '../../app.json';
 import type {BuildSettings} from '../../src/shared/native/buildSettings';
 import type {DeviceServices} from '../../src/shared/native/deviceServices';
 import {NativePinMap} from '../../src/shared/native/NativePinMap';
+import {NativeWebPage} from '../../src/shared/native/NativeWebPage';
 import {createPhoneServices} from '../../src/shared/native/phoneServices';
 import {createPollingPush} from '../devices/pollingPush';
 import {createAccountAlert} from './accountAlert';
@@ -14,6 +15,7 @@ const services = createPhoneServices();
 const createDebugDevice = (apiUrl: string): DeviceServices => ({
   ...services,
   PinMap: props => <NativePinMap {...props} provider="system" />,
+  WebPage: props => <NativeWebPage {...props} allowsHttp />,
   push: createPollingPush(apiUrl, services.notifier.display),
   apple: services.apple && createAccountAlert(apiUrl, 'apple'),
   google: createAccountAlert(apiUrl, 'google'),

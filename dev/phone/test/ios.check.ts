@@ -53,6 +53,37 @@ test('every setting that Info.plist reads has a default', () => {
     expect(read('ios/Settings.xcconfig')).toContain(`${name} =`);
 });
 
+describe('plain HTTP', () => {
+  /** Runs the build phase with a `plutil` stub that prints its arguments. */
+  const runBuildPhase = CONFIGURATION => {
+    const stubDirectory = temporaryFolder();
+    writeFileSync(join(stubDirectory, 'plutil'), '#!/bin/sh\necho "$@"', {mode: 0o755});
+    const env = {
+      PATH: stubDirectory,
+      CONFIGURATION,
+      TARGET_BUILD_DIR: 'build',
+      INFOPLIST_PATH: 'Info.plist',
+    };
+    return spawnSync('/bin/sh', ['ios/scripts/allow-local-http.sh'], {env, encoding: 'utf8'});
+  };
+
+  test('Info.plist has no App Transport Security exception', () => {
+    expect(info).toMatch(
+      /<key>NSAppTransportSecurity<\/key>\s*<dict>\s*<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>\s*<\/dict>/,
+    );
+  });
+
+  test('a release build adds no exception', () => {
+    expect(runBuildPhase('Release')).toMatchObject({status: 0, stdout: ''});
+  });
+
+  test('a debug build adds the exception for local addresses', () => {
+    expect(runBuildPhase('Debug').stdout).toContain(
+      'NSAllowsLocalNetworking -bool YES build/Info.plist',
+    );
+  });
+});
+
 describe('the check before a release build', () => {
   const GOOGLE = {
     PATLI_GOOGLE_WEB_CLIENT_ID: '1-web.apps.googleusercontent.com',

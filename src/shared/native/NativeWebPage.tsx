@@ -3,6 +3,11 @@ import {WebView, type WebViewMessageEvent} from 'react-native-webview';
 import type {WebPageProps} from './deviceServices';
 import {phoneLinks} from './phoneLinks';
 
+type NativeWebPageProps = WebPageProps & {
+  /** Lets `url` and the rest of its origin load over plain HTTP. */
+  allowsHttp?: boolean;
+};
+
 const SHOWN_IN_PAGE = /^(https|about|blob):/i;
 const HANDED_TO_PHONE = /^(tel|mailto):/i;
 /** The library hands whatever is not on this list to other apps, unchecked. */
@@ -14,11 +19,12 @@ export const NativeWebPage = ({
   url,
   title,
   allowsCalls = false,
+  allowsHttp = false,
   onLoad,
   onError,
   onMessage,
   style,
-}: WebPageProps): ReactNode => {
+}: NativeWebPageProps): ReactNode => {
   const isOwn = (address: string): boolean => originOf(address) === originOf(url);
   const relay = ({nativeEvent}: WebViewMessageEvent): void => {
     if (isOwn(nativeEvent.url)) onMessage?.(nativeEvent.data);
@@ -30,7 +36,10 @@ export const NativeWebPage = ({
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={request => {
         if (HANDED_TO_PHONE.test(request.url)) void phoneLinks.open(request.url);
-        return SHOWN_IN_PAGE.test(request.url) || isOwn(request.url);
+        if (SHOWN_IN_PAGE.test(request.url)) return true;
+        if (!isOwn(request.url)) return false;
+        if (!allowsHttp) onError();
+        return allowsHttp;
       }}
       onOpenWindow={({nativeEvent: {targetUrl}}) => {
         if (targetUrl.startsWith('https:') || HANDED_TO_PHONE.test(targetUrl))

@@ -22,6 +22,18 @@ test.each([
   expect(Linking.openURL.mock.calls).toEqual(leaves ? [[url]] : []);
 });
 
+test('a first page over plain HTTP fails to load', () => {
+  const url = 'http://192.0.2.1/form';
+  const onError = jest.fn();
+  expect(showPage({url, onError}).onShouldStartLoadWithRequest({url})).toBe(false);
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('allowsHttp lets a first page load over plain HTTP', () => {
+  const url = 'http://localhost:3000/form';
+  expect(showPage({url, allowsHttp: true}).onShouldStartLoadWithRequest({url})).toBe(true);
+});
+
 test('a new window opens in the browser, but never in another app', () => {
   const {onOpenWindow} = showPage();
   onOpenWindow({nativeEvent: {targetUrl: 'intent://scan'}});
