@@ -53,6 +53,13 @@ test('every setting that Info.plist reads has a default', () => {
     expect(read('ios/Settings.xcconfig')).toContain(`${name} =`);
 });
 
+test('only a debug build embeds the entry in dev/phone', () => {
+  const entryFiles = Object.values(objects)
+    .filter(({buildSettings}) => buildSettings?.ENTRY_FILE)
+    .map(({name, buildSettings}) => [name, buildSettings.ENTRY_FILE]);
+  expect(entryFiles).toEqual([['Debug', 'dev/phone/index.tsx']]);
+});
+
 describe('plain HTTP', () => {
   /** Runs the build phase with a `plutil` stub that prints its arguments. */
   const runBuildPhase = CONFIGURATION => {
