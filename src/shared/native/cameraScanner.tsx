@@ -44,6 +44,8 @@ const BarcodeCamera = ({
       outputs={[output]}
       isActive={isActive}
       torchMode={canSetTorch ? torchMode : undefined}
+      // Android's default, a SurfaceView, supports neither opacity nor layering.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onStarted={() => setIsRunning(true)}

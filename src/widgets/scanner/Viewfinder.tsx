@@ -40,7 +40,7 @@ export const Viewfinder = ({isLookingUp}: {isLookingUp: boolean}): ReactNode => 
   useAnnouncement(status);
 
   return (
-    <>
+    <View style={styles.overlay}>
       <View style={styles.shade} />
       <View aria-hidden style={styles.row}>
         <View style={styles.shade} />
@@ -72,11 +72,13 @@ export const Viewfinder = ({isLookingUp}: {isLookingUp: boolean}): ReactNode => 
         </AppText>
         <View style={styles.wait}>{isLookingUp && <Spinner color="onFill" />}</View>
       </View>
-    </>
+    </View>
   );
 };
 
 const useStyles = createStyles(({colors}) => ({
+  // Taps and pinches must reach the camera beneath, to focus and zoom.
+  overlay: {flexGrow: 1, pointerEvents: 'none'},
   shade: {flexGrow: 1, backgroundColor: colors.night + SHADE},
   row: {flexDirection: 'row'},
   below: {gap: space.sm, padding: space.lg},
