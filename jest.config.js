@@ -20,6 +20,12 @@ const shared = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/shared/native/test/setup.js',
   ],
+  // Metro loads these from source. Their CommonJS builds lose worklets.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 };
@@ -27,12 +33,12 @@ const shared = {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    {...shared, displayName: 'ios'},
+    {...shared, displayName: 'ios', testPathIgnorePatterns: ['/android\\w+\\.test\\.']},
     {
       ...shared,
       displayName: 'android',
       haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
-      testMatch: ['<rootDir>/src/shared/native/**/*.test.*'],
+      testMatch: ['<rootDir>/src/{app,shared/native}/**/*.test.*'],
     },
   ],
 };
