@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Client} from 'pg';
-import {dropDatabase, siblingDatabaseUrl} from '../../dev/server/databases.ts';
+import {createDatabase, dropDatabase, siblingDatabaseUrl} from '../../dev/server/databases.ts';
 import {withConnectionAdvice} from '../../server/src/database/connectionAdvice.ts';
 import {ROOT, spawnDevServer, START_TIME} from './devServer.ts';
 
@@ -46,6 +46,7 @@ export const prepareSeededTemplate = async () => {
     if (!rowCount) {
       const draftUrl = siblingDatabaseUrl(`${name}_draft`);
       await dropDatabase(draftUrl);
+      await createDatabase(draftUrl);
       await (await spawnDevServer(draftUrl)).stop();
       await admin.query(`ALTER DATABASE ${name}_draft RENAME TO ${name}`);
     }
