@@ -1,10 +1,13 @@
 import {type CSSProperties, type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import type {Coordinates, PinMapProps} from '../../src/shared/native/deviceServices';
-import {frame, pan, toScreen, type Viewport, zoom} from './mapViewport';
+import {fitViewport, pan, toScreen, type Viewport, zoom} from './mapViewport';
+import {SketchCountry} from './SketchCountry';
 import {SketchStreets} from './SketchStreets';
 
 const PIN = 'M0 0C-4 -8 -12 -13 -12 -21a12 12 0 1 1 24 0C12 -13 4 -8 0 0z';
+/** Below this `Viewport.scale`, a phone's map spans more than about 80 km. */
+const MIN_CITY_SCALE = 2 ** 17.5;
 
 export const SketchMap = ({
   pins,
@@ -17,7 +20,7 @@ export const SketchMap = ({
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const [moved, setMoved] = useState<{from: string; viewport: Viewport}>();
   const from = JSON.stringify(focus);
-  const viewport = moved?.from === from ? moved.viewport : frame(focus, {width, height});
+  const viewport = moved?.from === from ? moved.viewport : fitViewport(focus, {width, height});
   const move = (next: Viewport): void => setMoved({from, viewport: next});
   const at = (place: Coordinates): string => {
     const {x, y} = toScreen(place, viewport);
@@ -39,7 +42,11 @@ export const SketchMap = ({
         }}
         onWheel={({deltaY}) => move(zoom(viewport, 2 ** (-deltaY / 400)))}
         onDoubleClick={() => move(zoom(viewport, 1.8))}>
-        <SketchStreets {...viewport} />
+        {viewport.scale < MIN_CITY_SCALE ? (
+          <SketchCountry {...viewport} />
+        ) : (
+          <SketchStreets {...viewport} />
+        )}
         {origin && (
           <g data-testid="map-origin" transform={at(origin)} fill="#238eeb">
             <circle r={18} opacity={0.2} />

@@ -12,7 +12,8 @@ const MEXICO: Coordinates[] = [
 const MIN_SCALE = 2 ** 10;
 const MAX_SCALE = 2 ** 25;
 const STREET_SCALE = 2 ** 22.5;
-const MARGIN = 48;
+const MARGIN = 44;
+const PIN_HEIGHT = 32;
 
 /** Web Mercator, with the world as a unit square. */
 const project = ({lat, lng}: Coordinates): Point => ({
@@ -20,18 +21,20 @@ const project = ({lat, lng}: Coordinates): Point => ({
   y: 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI),
 });
 
-export const frame = (places: readonly Coordinates[], size: Size): Viewport => {
-  const points = (places.length > 0 ? places : MEXICO).map(project);
-  const fit = (axis: keyof Point, pixels: number) => {
+/** The viewport of `size` that shows a whole pin at each of `positions`. */
+export const fitViewport = (positions: readonly Coordinates[], size: Size): Viewport => {
+  const points = (positions.length > 0 ? positions : MEXICO).map(project);
+  const fitAxis = (axis: keyof Point, pixels: number) => {
     const values = points.map(point => point[axis]);
-    const [low, high] = [Math.min(...values), Math.max(...values)];
-    return {middle: (low + high) / 2, scale: Math.max(pixels - 2 * MARGIN, MARGIN) / (high - low)};
+    const [min, max] = [Math.min(...values), Math.max(...values)];
+    return {centre: (min + max) / 2, scale: Math.max(pixels - 2 * MARGIN, MARGIN) / (max - min)};
   };
-  const [across, down] = [fit('x', size.width), fit('y', size.height)];
-  return {
-    centre: {x: across.middle, y: down.middle},
-    scale: Math.min(across.scale, down.scale, STREET_SCALE),
-  };
+  const [horizontal, vertical] = [fitAxis('x', size.width), fitAxis('y', size.height)];
+  const scale = Math.min(horizontal.scale, vertical.scale, STREET_SCALE);
+  return pan(
+    {centre: {x: horizontal.centre, y: vertical.centre}, scale},
+    {x: 0, y: PIN_HEIGHT / 2},
+  );
 };
 
 /** Pixels from the middle of the map. */
