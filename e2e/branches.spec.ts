@@ -10,6 +10,12 @@ const SANTA_FE = {latitude: 19.36, longitude: -99.275};
 
 const selectedPin = page => page.locator('[data-testid=map-pin][data-selected=true]');
 
+/** Runs in the page. Code 2 is `POSITION_UNAVAILABLE`. */
+const makePositionUnavailable = () => {
+  navigator.geolocation.getCurrentPosition = (_onSuccess, onError) =>
+    onError({code: 2, PERMISSION_DENIED: 1});
+};
+
 test('branches are sorted from a position that never leaves the phone', async ({app, page}) => {
   const sent = [];
   page.on('request', request => sent.push(request.url(), request.postData()));
@@ -38,13 +44,13 @@ test('branches are sorted from a position that never leaves the phone', async ({
 test('the map and the list keep in step', async ({app, page}) => {
   await openBranches(app, {position: POLANCO});
   await expect(selectedPin(page)).toHaveText('Patli Polanco');
-  await app.button(/^Patli Roma Norte/).click();
+  await page.getByRole('radio', {name: /^Patli Roma Norte/}).click();
   await expect(selectedPin(page)).toHaveText('Patli Roma Norte');
 
   await page.getByTestId('map-pin').filter({hasText: 'Zapopan'}).dispatchEvent('click');
   await expect(selectedPin(page)).toBeInViewport();
   await expect(app.button('Directions to Patli Zapopan')).toBeInViewport();
-  await expect(app.button(/^Patli Zapopan/)).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('radio', {name: /^Patli Zapopan/})).toBeChecked();
 });
 
 test('with location denied, a postcode gives approximate distances', async ({app, page}) => {
@@ -85,10 +91,7 @@ test('location allowed in Settings is used on the return from there', async ({ap
 });
 
 test('with no position and no postcode, every branch is still listed', async ({app, page}) => {
-  await page.addInitScript(() => {
-    navigator.geolocation.getCurrentPosition = (_found, fail) =>
-      fail({code: 2, PERMISSION_DENIED: 1});
-  });
+  await page.addInitScript(makePositionUnavailable);
   await openBranches(app);
   await expect(page.getByRole('dialog')).toContainText("We couldn't get your location");
   await press(page, 'Close');
@@ -103,6 +106,19 @@ test("a customer's address stands in for a denied location", async ({app, page, 
   await expect(app.text(/^Near 06700/).first()).toBeVisible();
   await expect(selectedPin(page)).toHaveText('Patli Roma Norte');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a failed "Use my location" shows its cause instead of closing the sheet', async ({
+  app,
+  page,
+  shop,
+}) => {
+  await openBranches(app, {as: await shop.customer()});
+  await press(page, 'Change location');
+  await expect(page.getByRole('dialog')).toContainText("Patli isn't allowed to use your location");
+  await page.evaluate(makePositionUnavailable);
+  await press(page, 'Use my location');
+  await expect(page.getByRole('dialog')).toContainText("We couldn't get your location");
 });
 
 test('hours cover all day, past midnight and a day off', async ({app, page, shop}) => {

@@ -14,13 +14,20 @@ import {MapFrame} from '../../widgets/branches/MapFrame';
 import {OriginSheet} from '../../widgets/branches/OriginSheet';
 import {QueryState} from '../../widgets/status/QueryState';
 
+type SheetMode = 'open' | 'closed' | 'openWithoutOrigin' | 'openUntilLocated';
+
 export const BranchesScreen = (): ReactNode => {
   const {t} = useTranslation(['branches', 'account']);
   const query = useBranches();
   const whereabouts = useWhereabouts();
-  const [prompt, setPrompt] = useState<'whenLost' | 'open' | 'dismissed'>('whenLost');
+  const [sheetMode, setSheetMode] = useState<SheetMode>('openWithoutOrigin');
   const hasBranches = Boolean(query.data?.length);
-  const isLost = hasBranches && !whereabouts.origin && whereabouts.status !== 'locating';
+  const isSheetOpen = {
+    open: true,
+    closed: false,
+    openWithoutOrigin: hasBranches && !whereabouts.origin && whereabouts.status !== 'locating',
+    openUntilLocated: whereabouts.status !== 'found',
+  }[sheetMode];
 
   const skeleton = (
     <View style={styles.clipped}>
@@ -38,7 +45,7 @@ export const BranchesScreen = (): ReactNode => {
             <BranchFinder
               branches={branches}
               whereabouts={whereabouts}
-              onChangeOrigin={() => setPrompt('open')}
+              onChangeOrigin={() => setSheetMode('open')}
               onRefresh={() => query.refetch({throwOnError: true})}
             />
           ) : (
@@ -52,11 +59,11 @@ export const BranchesScreen = (): ReactNode => {
           )
         }
       </QueryState>
-      {(prompt === 'open' || (prompt === 'whenLost' && isLost)) && (
+      {isSheetOpen && (
         <OriginSheet
           whereabouts={whereabouts}
-          onChosen={() => setPrompt('whenLost')}
-          onClose={() => setPrompt('dismissed')}
+          onLocate={() => setSheetMode('openUntilLocated')}
+          onClose={() => setSheetMode('closed')}
         />
       )}
     </Screen>

@@ -41,7 +41,8 @@ export const BranchCard = ({
     <Card testID="branch" style={[styles.card, isSelected && styles.selected]}>
       <Touchable
         wide
-        aria-selected={isSelected}
+        role="radio"
+        aria-checked={isSelected}
         accessibilityHint={t('showOnMap')}
         onPress={onSelect}
         style={styles.place}>

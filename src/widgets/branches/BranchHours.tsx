@@ -30,11 +30,14 @@ export const BranchHours = ({schedule, ...disclosure}: BranchHoursProps): ReactN
   };
 
   const renderDay = ({date, hours}: OpeningDay, index: number): ReactNode => {
-    const look = index === 0 ? ({weight: 'semibold'} as const) : ({color: 'secondary'} as const);
+    const textProps =
+      index === 0 ? ({weight: 'semibold'} as const) : ({color: 'secondary'} as const);
     return (
       <View key={date} accessible testID="opening-day" style={styles.day}>
-        <AppText {...look}>{capitalise(format.calendarDate(date, 'weekday'))}</AppText>
-        <AppText {...look}>
+        <AppText {...textProps} style={styles.weekday}>
+          {capitalise(format.calendarDate(date, 'weekday'))}
+        </AppText>
+        <AppText {...textProps}>
           {typeof hours === 'string' ? t(hours) : `${hours.open} – ${hours.close}`}
         </AppText>
       </View>
@@ -73,8 +76,9 @@ const styles = StyleSheet.create({
   day: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: space.gutter,
     paddingVertical: 3,
   },
+  weekday: {flexGrow: 1},
 });

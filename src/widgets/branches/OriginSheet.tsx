@@ -9,26 +9,34 @@ import {Notice} from '../../shared/ui/Notice';
 import {Sheet} from '../../shared/ui/Sheet';
 import {PostcodeForm} from '../destination/PostcodeForm';
 
-type OriginSheetProps = {whereabouts: Whereabouts; onChosen: () => void; onClose: () => void};
+type OriginSheetProps = {whereabouts: Whereabouts; onLocate: () => void; onClose: () => void};
 
-export const OriginSheet = ({whereabouts, onChosen, onClose}: OriginSheetProps): ReactNode => {
+export const OriginSheet = ({whereabouts, onLocate, onClose}: OriginSheetProps): ReactNode => {
   const {t} = useTranslation('branches', {keyPrefix: 'origin'});
   const {status, area, choosePostcode, locateAgain, openSettings} = whereabouts;
-  const choose = (change: () => void): void => {
-    change();
-    onChosen();
+
+  const submitPostcode = (postcode: string): void => {
+    choosePostcode(postcode);
+    onClose();
   };
+  const requestLocation = (): void => {
+    locateAgain();
+    onLocate();
+  };
+  const openLocationSettings = (): void => {
+    openSettings();
+    onLocate();
+  };
+
   return (
     <Sheet visible title={t('question')} onClose={onClose}>
       {(status === 'denied' || status === 'unavailable') && (
         <Notice
-          tone="neutral"
+          tone="warning"
           icon={LocateOff}
           text={t(status)}
           action={
-            status === 'denied'
-              ? {label: t('settings'), onPress: () => choose(openSettings)}
-              : undefined
+            status === 'denied' ? {label: t('settings'), onPress: openLocationSettings} : undefined
           }
         />
       )}
@@ -36,13 +44,14 @@ export const OriginSheet = ({whereabouts, onChosen, onClose}: OriginSheetProps):
         initial={area?.postcode ?? ''}
         hint={t('hint')}
         check={{message: t('unknown'), test: postcode => locatePostcode(postcode) !== null}}
-        onSubmit={postcode => choose(() => choosePostcode(postcode))}
+        onSubmit={submitPostcode}
       />
       <Button
         variant="secondary"
         icon={LocateFixed}
         label={t('useLocation')}
-        onPress={() => choose(locateAgain)}
+        loading={status === 'locating'}
+        onPress={requestLocation}
       />
     </Sheet>
   );
