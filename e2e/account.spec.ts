@@ -1,6 +1,8 @@
-import {field, fill, press} from './support/accountForms.ts';
+import {field, fill, press, signOut} from './support/accountForms.ts';
+import {apiClient} from './support/apiClient.ts';
 import {oneMore, openCart} from './support/cartScreen.ts';
 import {expect, line, test} from './support/fixtures.ts';
+import {openFromAccount} from './support/services.ts';
 
 test('a guest is invited to sign in and sees no account rows', async ({app}) => {
   await app.open();
@@ -67,25 +69,37 @@ test('an edited profile is saved, or discarded only after a question', async ({
   });
 });
 
-test('an account is deleted once it has no open order', async ({app, page, shop}) => {
+const deleteAccount = async (app, customer) => {
+  await app.open({as: customer});
+  await openFromAccount(app, 'Delete account');
+  await press(app.page, 'Delete my account');
+  await press(app.page, 'Delete for good');
+};
+
+test('an open order blocks account deletion, which links to it', async ({app, page, shop}) => {
   const customer = await shop.customer();
   const order = await customer.order([line(await shop.product())]);
-  await app.open({as: customer});
-  await app.tab('Account').click();
-  await press(page, 'Delete account');
-  await press(page, 'Delete my account');
-  await press(page, 'Delete for good');
-  await expect(page.getByRole('alert')).toHaveText(
-    'An account with an open order cannot be deleted',
-  );
-  await expect(app.button('See orders')).toBeVisible();
+  await deleteAccount(app, customer);
+  await expect(page.getByRole('dialog', {name: 'You have an open order'})).toBeVisible();
+  await press(page, 'See orders');
+  await expect(app.text(order.folio)).toBeVisible();
+});
 
-  await shop.advanceOrder(order, 'delivered');
-  await press(page, 'Delete my account');
-  await press(page, 'Delete for good');
+test('an account with only delivered orders is deleted', async ({app, shop}) => {
+  const customer = await shop.customer();
+  await shop.advanceOrder(await customer.order([line(await shop.product())]), 'delivered');
+  await deleteAccount(app, customer);
   await expect(app.button('Sign in or create account')).toBeVisible();
   const {email, password} = customer;
   expect((await shop.guest.raw.post('/auth/login', {email, password})).status).toBe(401);
+});
+
+test('signing out ends the session on the server', async ({app, page, shop}) => {
+  await app.open({as: await shop.customer()});
+  const session = apiClient(shop.url, await page.evaluate(() => localStorage['patli.token']));
+  expect((await session.raw.get('/me')).status).toBe(200);
+  await signOut(app);
+  await expect.poll(async () => (await session.raw.get('/me')).status).toBe(401);
 });
 
 test('signing out warns of cart edits that have not been sent', async ({app, page, shop}) => {

@@ -107,6 +107,13 @@ test('progress becomes a free unit on delivery, which Add puts in the cart', asy
   await expectBill(app, {Subtotal: 'MXN 100', Total: 'MXN 0'});
 });
 
+test("Account shows a member's free units", async ({app, shop}) => {
+  const {ana} = await memberWhoBought(shop, 8);
+  await app.open({as: ana});
+  await app.tab('Account').click();
+  await expect(app.button(/^Club Patli/)).toContainText('You have 2 free items');
+});
+
 test('a free unit outlives its rule, and says when it is out of stock', async ({app, shop}) => {
   const {ana, product, rule} = await memberWhoBought(shop, 5);
   await shop.operator.patch(`/admin/reward-rules/${rule.id}`, {active: false});

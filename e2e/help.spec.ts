@@ -103,6 +103,19 @@ test('the consultation sends emergencies to 911, then opens its site for a call'
   await expect(siteHeading(page), 'losing the shop does not end the call').toBeVisible();
 });
 
+test('Back asks for confirmation before it closes the consultation site', async ({app, page}) => {
+  await app.open();
+  await openFromAccount(app, 'Medical consultation');
+  await press(page, 'Start consultation');
+  await press(page, 'Back');
+  await press(page, 'Stay');
+  await expect(siteHeading(page)).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, 'Leave');
+  await expect(app.tab('Account')).toBeVisible();
+});
+
 test('a consultation site that fails offers the browser and Retry', async ({app, page, shop}) => {
   const url = `${shop.url}/dev/consultation`;
   const links = await watchLinks(page);

@@ -5,20 +5,25 @@ import {describeError} from '../localisation/describeError';
 import {requireSignIn} from '../session/signInFlow';
 import {showToast} from '../toasts/toasts';
 
-/** Joins at once, or as soon as the shopper has signed in. */
-export const useJoin = (): {join: () => void; isJoining: boolean} => {
-  const {t} = useTranslation('club');
-  const {mutateAsync, isPending} = useJoinClub();
+type JoinAction = {join: () => void; isJoining: boolean; errorText: string | undefined};
 
-  const send = async (): Promise<void> => {
+/** Joins at once, or as soon as the shopper has signed in. */
+export const useJoin = (): JoinAction => {
+  const {t} = useTranslation('club');
+  const {mutateAsync, isPending, error} = useJoinClub();
+
+  const sendRequest = async (): Promise<void> => {
     try {
       await mutateAsync();
       showToast({tone: 'success', text: t('welcome')});
-    } catch (error) {
-      if (hasErrorCode(error, 'no_session')) requireSignIn(send, 'expired');
-      else showToast({tone: 'error', text: describeError(error)});
+    } catch (requestError) {
+      if (hasErrorCode(requestError, 'no_session')) requireSignIn(sendRequest, 'expired');
     }
   };
 
-  return {join: () => requireSignIn(send, 'club'), isJoining: isPending};
+  return {
+    join: () => requireSignIn(sendRequest, 'club'),
+    isJoining: isPending,
+    errorText: error ? describeError(error) : undefined,
+  };
 };

@@ -1,4 +1,3 @@
-import Gift from 'lucide-react-native/icons/gift';
 import Headset from 'lucide-react-native/icons/headset';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
@@ -35,31 +34,22 @@ export const AccountScreen = ({navigation: {navigate}}: ScreenProps<'Account'>):
       <ScreenHeader root attached title={t('title')} />
       <ScreenScroll>
         <AccountHeader user={user} />
-        <MenuCard>
-          {user && (
+        {user && (
+          <MenuCard>
             <ListRow
               title={t('orders')}
               icon={Package}
               hue="blue"
               onPress={() => navigate('Orders')}
             />
-          )}
-          {user && (
             <ListRow
               title={t('addresses')}
               icon={MapPinHouse}
-              hue="teal"
+              hue="violet"
               onPress={() => navigate('Addresses')}
             />
-          )}
-          <ListRow
-            title={t('club')}
-            caption={t('clubCaption')}
-            icon={Gift}
-            hue="violet"
-            onPress={() => navigate('Club')}
-          />
-        </MenuCard>
+          </MenuCard>
+        )}
         <MenuCard>
           <ListRow
             title={t('branches')}
@@ -73,7 +63,7 @@ export const AccountScreen = ({navigation: {navigate}}: ScreenProps<'Account'>):
               title={t('consultation')}
               caption={t('consultationCaption')}
               icon={Stethoscope}
-              hue="pink"
+              hue="teal"
               onPress={() => navigate('Consultation')}
             />
           )}

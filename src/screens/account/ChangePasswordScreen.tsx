@@ -1,4 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +8,7 @@ import {useFieldRules} from '../../features/forms/useFieldRules';
 import {useServerForm} from '../../features/forms/useServerForm';
 import {showToast} from '../../features/toasts/toasts';
 import {Card} from '../../shared/ui/Card';
+import {Illustration} from '../../shared/ui/Illustration';
 import {Notice} from '../../shared/ui/Notice';
 import {SignedInOnly} from '../../widgets/account/SignedInOnly';
 import {ForgotPasswordLink} from '../../widgets/auth/ForgotPasswordLink';
@@ -32,6 +34,7 @@ const ChangePasswordForm = ({email}: {email: string}): ReactNode => {
   return (
     <FormScreen title={t('change.title')} form={form} submitLabel={t('savePassword')}>
       <Card attached>
+        <Illustration glyph={LockKeyhole} hue="yellow" />
         <PasswordField {...form.field('currentPassword')} label={t('change.current')} />
         <ForgotPasswordLink
           onPress={() => navigation.dispatch(StackActions.replace('ResetPassword', {email}))}

@@ -7,11 +7,11 @@ import {
 } from '@patli/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../features/localisation/useFormat';
 import type {ScreenProps} from '../../features/navigation/routes';
-import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {IconBadge} from '../../shared/ui/IconBadge';
@@ -24,7 +24,7 @@ import {SellerDetails} from '../../widgets/legal/SellerDetails';
 export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
   const {page} = route.params;
   const {t} = useTranslation('legal');
-  const styles = useStyles();
+  const {isLargeText} = useTheme();
   const {money} = useFormat();
   const {icon, details} = LEGAL_PAGES[page];
 
@@ -43,7 +43,7 @@ export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
       <ScreenHeader attached title={t(`${page}.title`)} />
       <ScreenScroll tabIndex={0}>
         <Card attached style={[styles.card, styles.lead]}>
-          <IconBadge glyph={icon} hue="blue" size={56} />
+          {!isLargeText && <IconBadge glyph={icon} hue="blue" size={56} />}
           <AppText variant="item" weight="medium" style={styles.text}>
             {t(`${page}.lead`)}
           </AppText>
@@ -74,7 +74,7 @@ export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
           </Card>
         ))}
         {page !== 'seller' && (
-          <AppText variant="meta" color="secondary" align="center">
+          <AppText variant="meta" color="secondary" align="center" style={styles.footnote}>
             {t('updated')}
           </AppText>
         )}
@@ -83,9 +83,10 @@ export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
   );
 };
 
-const useStyles = createStyles(({isLargeText}) => ({
+const styles = StyleSheet.create({
   card: {padding: space.lg},
-  lead: isLargeText ? {} : {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  lead: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   point: {flexDirection: 'row', gap: space.sm},
   text: {flexShrink: 1},
-}));
+  footnote: {paddingTop: space.sm, paddingHorizontal: space.lg},
+});

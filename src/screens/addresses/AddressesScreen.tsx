@@ -40,7 +40,7 @@ export const AddressesScreen = ({navigation}: ScreenProps<'Addresses'>): ReactNo
     addresses.length === 0 ? (
       <EmptyState
         icon={MapPinHouse}
-        hue="teal"
+        hue="violet"
         title={t('empty.title')}
         text={t('empty.text')}
         action={add}

@@ -2,19 +2,21 @@ import {formatPhone} from '@patli/domain';
 import type {User} from '@patli/domain/api';
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
-import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {saveProfile} from '../../features/api/accountApi';
 import {useFieldRules} from '../../features/forms/useFieldRules';
 import {useServerForm} from '../../features/forms/useServerForm';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {continueAfterSignIn} from '../../features/session/signInFlow';
 import {showToast} from '../../features/toasts/toasts';
+import {space} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {FormField} from '../../shared/ui/FormField';
-import {Notice} from '../../shared/ui/Notice';
+import {Avatar} from '../../widgets/account/Avatar';
 import {SignedInOnly} from '../../widgets/account/SignedInOnly';
 import {AuthLayout} from '../../widgets/auth/AuthLayout';
 import {DiscardGuard} from '../../widgets/forms/DiscardGuard';
@@ -60,10 +62,18 @@ const ProfileForm = ({user, completing}: {user: User; completing?: boolean}): Re
     </AuthLayout>
   ) : (
     <FormScreen title={t('title')} form={form} submitLabel={t('save')}>
-      <Card attached>
-        {fields}
-        <Notice stacked tone="info" icon={Mail} title={t('signedInAs')} text={user.email} />
+      <Card attached style={styles.identity}>
+        <Avatar large name={form.formik.values.name} />
+        <View accessible style={styles.email}>
+          <AppText variant="meta" color="secondary" align="center">
+            {t('signedInAs')}
+          </AppText>
+          <AppText variant="item" align="center" maxFontSizeMultiplier={1.5}>
+            {user.email}
+          </AppText>
+        </View>
       </Card>
+      <Card>{fields}</Card>
     </FormScreen>
   );
 };
@@ -76,3 +86,8 @@ export const ProfileScreen = ({route}: ScreenProps<'Profile'>): ReactNode => {
     </SignedInOnly>
   );
 };
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', paddingBottom: space.lg},
+  email: {alignSelf: 'stretch'},
+});

@@ -37,6 +37,7 @@ export const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactNode => {
         {supportPhone === null && (
           <Notice tone="info" icon={PhoneOff} text={t('support.none')} style={styles.inset} />
         )}
+        <EmergencyNotice />
         <MenuCard>
           {suggestionsEmail ? (
             <ListRow
@@ -50,7 +51,7 @@ export const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactNode => {
           {consultationUrl ? (
             <ListRow
               icon={Stethoscope}
-              hue="pink"
+              hue="teal"
               title={t('account:consultation')}
               caption={t('account:consultationCaption')}
               onPress={() => navigation.navigate('Consultation')}
@@ -65,7 +66,6 @@ export const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactNode => {
           />
         </MenuCard>
         <Questions />
-        <EmergencyNotice />
       </ScreenScroll>
       {fallbackSheet}
     </Screen>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {space} from '../../shared/theme/metrics';
 import {CheckRow} from '../../shared/ui/CheckRow';
 import {TextButton} from '../../shared/ui/TextButton';
 
@@ -21,4 +22,6 @@ export const ConsentCheck = ({onRead, ...check}: ConsentCheckProps): ReactNode =
   );
 };
 
-const styles = StyleSheet.create({underLabel: {alignSelf: 'flex-start', paddingLeft: 40}});
+const styles = StyleSheet.create({
+  underLabel: {alignSelf: 'flex-start', paddingLeft: 40, paddingVertical: space.sm},
+});

@@ -35,7 +35,7 @@ export const ProviderButton = ({provider, loading, ...press}: ProviderButtonProp
           </Svg>
         )}
       </View>
-      <AppText variant="label" style={[styles.label, {color: ink}]}>
+      <AppText variant="label" maxFontSizeMultiplier={1.6} style={[styles.label, {color: ink}]}>
         {t('continueWith', {provider: name})}
       </AppText>
     </Touchable>

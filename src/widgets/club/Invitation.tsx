@@ -14,6 +14,7 @@ import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import {TextButton} from '../../shared/ui/TextButton';
+import {FailureNotice} from '../forms/SubmitButton';
 import {DetailRow} from '../orders/DetailRow';
 import {ClubPage} from './ClubPage';
 import {MemberCard} from './MemberCard';
@@ -30,7 +31,7 @@ export const Invitation = (): ReactNode => {
   const {t} = useTranslation('club', {keyPrefix: 'invitation'});
   const isSignedIn = useIsSignedIn();
   const {notStarted} = standingOf(useMembership().data?.rewards);
-  const {join, isJoining} = useJoin();
+  const {join, isJoining, errorText} = useJoin();
   return (
     <>
       <ClubPage card={<MemberCard title={t('headline')} caption={t('text')} badge={t('badge')} />}>
@@ -53,6 +54,7 @@ export const Invitation = (): ReactNode => {
         )}
       </ClubPage>
       <ScreenFooter>
+        <FailureNotice pinned text={errorText} />
         <Button label={t('join')} loading={isJoining} onPress={join} />
       </ScreenFooter>
     </>

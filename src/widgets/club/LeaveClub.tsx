@@ -1,3 +1,5 @@
+import Gift from 'lucide-react-native/icons/gift';
+import Stamp from 'lucide-react-native/icons/stamp';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -6,44 +8,44 @@ import type {Standing} from '../../features/club/standing';
 import {describeError} from '../../features/localisation/describeError';
 import {showToast} from '../../features/toasts/toasts';
 import {ConfirmSheet} from '../../shared/ui/ConfirmSheet';
+import {Notice} from '../../shared/ui/Notice';
 import {TextButton} from '../../shared/ui/TextButton';
 
 export const LeaveClub = ({standing: {freeUnits, underWay}}: {standing: Standing}): ReactNode => {
   const {t} = useTranslation('club', {keyPrefix: 'leave'});
-  const [isAsking, setAsking] = useState(false);
-  const leaving = useLeaveClub();
-  const losses = [
-    t('text'),
-    freeUnits > 0 && t('free', {count: freeUnits}),
-    underWay.length > 0 && t('progress', {count: underWay.length}),
-  ];
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const {mutateAsync, reset, isPending, error} = useLeaveClub();
 
-  const ask = (): void => {
-    leaving.reset();
-    setAsking(true);
+  const openSheet = (): void => {
+    reset();
+    setSheetOpen(true);
   };
 
-  // Success unmounts this, so `mutate` would never call back. The sheet shows a failure.
-  const leave = (): Promise<void> =>
-    leaving.mutateAsync().then(
+  // Success unmounts this component, so the callbacks of `mutate` would never run.
+  const leaveClub = (): Promise<void> =>
+    mutateAsync().then(
       () => showToast({text: t('done')}),
-      () => setAsking(true),
+      () => setSheetOpen(true),
     );
 
   return (
     <>
-      <TextButton label={t('action')} color="error" onPress={ask} style={styles.link} />
+      <TextButton label={t('action')} color="error" onPress={openSheet} style={styles.link} />
       <ConfirmSheet
-        visible={isAsking}
+        visible={isSheetOpen}
         title={t('title')}
-        text={losses.filter(Boolean).join('\n• ')}
+        text={t('text')}
         confirmLabel={t('confirm')}
         keepLabel={t('keep')}
-        loading={leaving.isPending}
-        error={leaving.error ? describeError(leaving.error) : undefined}
-        onConfirm={leave}
-        onClose={() => setAsking(false)}
-      />
+        loading={isPending}
+        error={error ? describeError(error) : undefined}
+        onConfirm={leaveClub}
+        onClose={() => setSheetOpen(false)}>
+        {freeUnits > 0 && <Notice tone="club" icon={Gift} text={t('free', {count: freeUnits})} />}
+        {underWay.length > 0 && (
+          <Notice tone="club" icon={Stamp} text={t('progress', {count: underWay.length})} />
+        )}
+      </ConfirmSheet>
     </>
   );
 };

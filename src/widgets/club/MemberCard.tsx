@@ -20,7 +20,7 @@ export const MemberCard = ({title, caption, badge}: MemberCardProps): ReactNode 
       </View>
       <View style={styles.top}>
         <Wordmark />
-        {badge ? <Badge tone="onHero" label={badge} /> : null}
+        {badge ? <Badge tone="solidClub" label={badge} /> : null}
       </View>
       <View style={styles.words}>
         <AppText variant="title" color="onFill">

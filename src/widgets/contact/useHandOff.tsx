@@ -26,6 +26,7 @@ export const useHandOff = (): HandOffs => {
         <View style={styles.plate}>
           <AppText
             selectable
+            maxFontSizeMultiplier={1.3}
             variant={refused.kind === 'call' ? 'display' : 'label'}
             align="center">
             {refused.shown}

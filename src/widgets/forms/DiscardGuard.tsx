@@ -3,26 +3,36 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../shared/ui/ConfirmSheet';
 
-/** Asks before the screen closes on unsaved typing, whether by button or by gesture. */
-export const DiscardGuard = ({isEdited}: {isEdited: boolean}): ReactNode => {
-  const {t} = useTranslation('forms');
+type LeaveGuardProps = {
+  isActive: boolean;
+  labels: Record<'title' | 'text' | 'confirm' | 'keep', string>;
+};
+
+/** While `isActive`, asks for confirmation before the screen closes by button or by gesture. */
+export const LeaveGuard = ({isActive, labels}: LeaveGuardProps): ReactNode => {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEdited, ({data}) => setLeaving(data.action));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({data}) => setBlockedAction(data.action));
   return (
-    leaving && (
+    blockedAction && (
       <ConfirmSheet
         visible
-        title={t('discard.title')}
-        text={t('discard.text')}
-        confirmLabel={t('discard.confirm')}
-        keepLabel={t('discard.keep')}
+        title={labels.title}
+        text={labels.text}
+        confirmLabel={labels.confirm}
+        keepLabel={labels.keep}
         onConfirm={() => {
-          setLeaving(null);
-          navigation.dispatch(leaving);
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
         }}
-        onClose={() => setLeaving(null)}
+        onClose={() => setBlockedAction(null)}
       />
     )
   );
+};
+
+/** A `LeaveGuard` for a form with unsaved input. */
+export const DiscardGuard = ({isEdited}: {isEdited: boolean}): ReactNode => {
+  const {t} = useTranslation('forms');
+  return <LeaveGuard isActive={isEdited} labels={t('discard', {returnObjects: true})} />;
 };

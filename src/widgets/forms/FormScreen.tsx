@@ -31,7 +31,7 @@ export const FormScreen = <Values,>({
       <FormikProvider value={form.formik}>{children}</FormikProvider>
     </ScreenScroll>
     <ScreenFooter>
-      <SubmitButton form={form} label={submitLabel} />
+      <SubmitButton pinned form={form} label={submitLabel} />
     </ScreenFooter>
     <DiscardGuard isEdited={isEdited} />
   </Screen>

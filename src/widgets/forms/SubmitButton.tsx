@@ -4,15 +4,19 @@ import type {ServerForm} from '../../features/forms/useServerForm';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 
-export const FailureNotice = ({text}: {text?: string}): ReactNode =>
-  text ? <Notice tone="error" icon={CircleAlert} text={text} /> : null;
+export const FailureNotice = ({text, pinned}: {text?: string; pinned?: boolean}): ReactNode =>
+  text ? <Notice pinned={pinned} tone="error" icon={CircleAlert} text={text} /> : null;
 
-type SubmitButtonProps<Values> = {form: ServerForm<Values>; label: string};
+type SubmitButtonProps<Values> = {form: ServerForm<Values>; label: string; pinned?: boolean};
 
 /** A form's main action, under the reason why it last failed. */
-export const SubmitButton = <Values,>({form, label}: SubmitButtonProps<Values>): ReactNode => (
+export const SubmitButton = <Values,>({
+  form,
+  label,
+  pinned,
+}: SubmitButtonProps<Values>): ReactNode => (
   <>
-    <FailureNotice text={form.failure} />
+    <FailureNotice pinned={pinned} text={form.failure} />
     <Button label={label} loading={form.formik.isSubmitting} onPress={form.submit} />
   </>
 );

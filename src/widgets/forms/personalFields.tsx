@@ -16,6 +16,7 @@ export const EmailField = (field: FieldProps): ReactNode => {
     <FormField
       {...AS_TYPED}
       label={t('email')}
+      placeholder={t('emailPlaceholder')}
       icon={Mail}
       inputMode="email"
       autoComplete="email"
@@ -43,6 +44,13 @@ export const PasswordField = ({isNew, ...field}: LabelledProps & {isNew?: boolea
 export const MobileField = (field: FieldProps): ReactNode => {
   const {t} = useTranslation('forms');
   return (
-    <FormField label={t('mobile')} prefix="+52" inputMode="tel" autoComplete="tel" {...field} />
+    <FormField
+      label={t('mobile')}
+      placeholder={t('mobilePlaceholder')}
+      prefix="+52"
+      inputMode="tel"
+      autoComplete="tel"
+      {...field}
+    />
   );
 };

@@ -10,6 +10,7 @@ import {space} from '../../shared/theme/metrics';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Notice} from '../../shared/ui/Notice';
 import {useHandOff} from '../contact/useHandOff';
+import {LeaveGuard} from '../forms/DiscardGuard';
 import {HostedPage} from '../status/HostedPage';
 import {ConsultationSkeleton} from './ConsultationSkeleton';
 
@@ -50,12 +51,16 @@ export const ConsultationSite = ({url}: {url: string}): ReactNode => {
         url={url}
         title={t('account:consultation')}
         note={
-          <Notice
-            tone="info"
-            icon={CreditCard}
-            text={t('consultation.points.payment.title')}
-            style={styles.note}
-          />
+          <>
+            <Notice
+              pinned
+              tone="info"
+              icon={CreditCard}
+              text={t('consultation.points.payment.title')}
+              style={styles.note}
+            />
+            <LeaveGuard isActive labels={t('consultation.leave', {returnObjects: true})} />
+          </>
         }
         skeleton={<ConsultationSkeleton />}
         renderFailure={renderFailure}

@@ -16,9 +16,12 @@ export const SellerDetails = ({details}: {details: SellerDetail[]}): ReactNode =
   const query = useSettings();
 
   const skeleton = (
-    <Shimmer style={styles.bones}>
+    <Shimmer style={styles.skeleton}>
       {details.map(detail => (
-        <Bone key={detail} width="70%" height={38} />
+        <View key={detail} style={styles.skeletonRow}>
+          <Bone width="30%" height={12} />
+          <Bone width="75%" height={16} />
+        </View>
       ))}
     </Shimmer>
   );
@@ -44,4 +47,4 @@ export const SellerDetails = ({details}: {details: SellerDetail[]}): ReactNode =
   );
 };
 
-const styles = StyleSheet.create({bones: {gap: space.gutter}});
+const styles = StyleSheet.create({skeleton: {gap: space.md}, skeletonRow: {gap: 6}});
