@@ -24,6 +24,8 @@ export const PackShot = ({product, badgeSize, style}: PackShotProps): ReactNode 
 
   return thumbnailUrl && thumbnailUrl !== brokenUrl ? (
     <Image
+      // Lists reuse cards, and iOS keeps the previous source's picture until the new one loads.
+      key={thumbnailUrl}
       source={{uri: resolveUrl(thumbnailUrl)}}
       resizeMode="contain"
       onError={() => setBrokenUrl(thumbnailUrl)}
