@@ -1,10 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import axios from 'axios';
-import {Platform, RefreshControl, StyleSheet} from 'react-native';
+import {Platform, RefreshControl, ScrollView, StyleSheet} from 'react-native';
 import {TABS} from '../../features/navigation/routes';
 import {ORDER, PRODUCT, rejectWithNetworkError, UNPAID_ORDER} from './fakeApi';
 import {httpAdapter, launchApp, openScreen, TOP_INSET, waitForIdle} from './releaseApp';
 import {findRowsThatCannotWrap, findStringsOutsideText} from './nativeTreeRules';
+
+const getTab = name => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', {name});
 
 test.each([
   ['Home', 'Paracetamol', undefined],
@@ -55,11 +57,19 @@ test('every tab opens with no server', async () => {
   httpAdapter.mockImplementation(rejectWithNetworkError);
   await launchApp();
   for (const name of TABS) {
-    const tab = screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', {name});
+    const tab = getTab(name);
     fireEvent.press(tab);
     await waitForIdle();
     expect(tab).toBeSelected();
   }
+});
+
+test.each(['Home', 'Account'])('pressing the selected %s tab scrolls to the top', async name => {
+  await launchApp();
+  await openScreen(name);
+  fireEvent.press(getTab(name));
+  await waitForIdle();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 0, animated: true});
 });
 
 test('line height stops growing with the system text size when font size does', async () => {

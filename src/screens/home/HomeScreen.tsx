@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {queryClient} from '../../features/api/http/queryClient';
@@ -21,10 +22,13 @@ const refreshAll = (): Promise<void> =>
 export const HomeScreen = (): ReactNode => {
   const {t} = useTranslation('home');
   const {offset, scrollProps} = useScrollTracking();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <Screen darkTop>
       <ScrollView
         {...scrollProps}
+        ref={scrollView}
         refreshControl={usePullToRefresh(refreshAll)}
         showsVerticalScrollIndicator={false}>
         <HomeHeader />

@@ -1,5 +1,9 @@
-import type {ComponentProps, ReactNode} from 'react';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ComponentPropsWithoutRef, type ReactNode, useRef} from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {space} from '../theme/metrics';
 import {useBottomInset} from './useBottomInset';
 
@@ -10,15 +14,18 @@ const ABOVE_KEYBOARD = 120;
 export const ScreenScroll = ({
   contentContainerStyle,
   ...rest
-}: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode => (
-  <KeyboardAwareScrollView
-    bottomOffset={ABOVE_KEYBOARD}
-    keyboardShouldPersistTaps="handled"
-    showsVerticalScrollIndicator={false}
-    {...rest}
-    contentContainerStyle={[
-      {gap: space.sm, paddingBottom: space.md + useBottomInset()},
-      contentContainerStyle,
-    ]}
-  />
-);
+}: ComponentPropsWithoutRef<typeof KeyboardAwareScrollView>): ReactNode => {
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const paddingBottom = space.md + useBottomInset();
+  useScrollToTop(scrollView);
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollView}
+      bottomOffset={ABOVE_KEYBOARD}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      {...rest}
+      contentContainerStyle={[{gap: space.sm, paddingBottom}, contentContainerStyle]}
+    />
+  );
+};
