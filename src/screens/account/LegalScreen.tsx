@@ -41,7 +41,7 @@ export const LegalScreen = ({route}: ScreenProps<'Legal'>): ReactNode => {
   return (
     <Screen>
       <ScreenHeader attached title={t(`${page}.title`)} />
-      <ScreenScroll tabIndex={0}>
+      <ScreenScroll>
         <Card attached style={[styles.card, styles.lead]}>
           {!isLargeText && <IconBadge glyph={icon} hue="blue" size={56} />}
           <AppText variant="item" weight="medium" style={styles.text}>

@@ -42,7 +42,6 @@ export const ProductGallery = ({product, isCompact}: ProductGalleryProps): React
         ref={pager}
         horizontal
         pagingEnabled
-        tabIndex={total > 1 ? 0 : undefined}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={event => setShown(Math.round(event.nativeEvent.contentOffset.x / width))}>
