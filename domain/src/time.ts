@@ -1,5 +1,6 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {memoize} from './memoize.ts';
 import {resolveTimeZone} from './timeZones.ts';
 
 export const MINUTE_MS = 60_000;
@@ -15,8 +16,16 @@ export type Weekday = (typeof WEEKDAYS)[number];
 /** A day with no zone, written yyyy-MM-dd. */
 export type CalendarDate = string;
 
+// Each conversion makes several `Intl` calls, and opening hours repeat the same few all day.
+const formatDateOfMinute = memoize((epochMinute: number, timeZone: string) =>
+  formatInTimeZone(epochMinute * MINUTE_MS, resolveTimeZone(timeZone), 'yyyy-MM-dd'),
+);
+const parseZonedTime = memoize((localTime: string, timeZone: string) =>
+  fromZonedTime(localTime, resolveTimeZone(timeZone)).getTime(),
+);
+
 export const dateInZone = (instant: number, timeZone: string = SHOP_TIME_ZONE): CalendarDate =>
-  formatInTimeZone(instant, resolveTimeZone(timeZone), 'yyyy-MM-dd');
+  formatDateOfMinute(Math.floor(instant / MINUTE_MS), timeZone);
 
 /** The time of day in `timeZone`, written H:mm. `instant` is in milliseconds or ISO 8601. */
 export const formatClockTime = (
@@ -29,7 +38,7 @@ export const instantInZone = (
   date: CalendarDate,
   clock: string,
   timeZone: string = SHOP_TIME_ZONE,
-): number => fromZonedTime(`${date}T${clock}:00`, resolveTimeZone(timeZone)).getTime();
+): number => parseZonedTime(`${date}T${clock}:00`, timeZone);
 
 export const shiftDate = (date: CalendarDate, days: number): CalendarDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

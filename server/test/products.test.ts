@@ -76,6 +76,21 @@ test('prescription products stay out of the offers that may be advertised', asyn
   ).toMatchObject([{id: products[0].id}]);
 });
 
+test.each([{active: false}, {requiresPrescription: true}])(
+  'a product edited to %j leaves the advertisable offers at once',
+  async patch => {
+    const [{id}] = await addProducts(server, [{category: 'natural'}]);
+    await addOffer(server, {productId: id, offerPriceCents: 100});
+    const listIds = async () =>
+      (await ok(server.get('/offers/active?category=natural&advertisable=true'))).items.map(
+        product => product.id,
+      );
+    expect(await listIds()).toContain(id);
+    await ok((await server.operator()).patch(`/admin/products/${id}`, patch));
+    expect(await listIds()).not.toContain(id);
+  },
+);
+
 test('a barcode finds its product at any padding and with any check digit, while it is sold', async () => {
   const [{id}] = await addProducts(server, [
     {barcode: ['7501000000017', '036000291452']},

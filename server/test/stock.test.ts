@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {adminStockSchema} from '@patli/domain/api';
+import {adminStockSchema, LOW_STOCK_QTY} from '@patli/domain/api';
 import {beforeAll, expect, test} from 'vitest';
 import {addBranch, addProduct, addProducts, addZone, setStock} from './support/catalogue.ts';
 import {useServer} from './support/server.ts';
@@ -48,13 +48,34 @@ test('a count keeps reservations, even when it finds fewer units, and is recorde
   expect(entry.changes).toEqual({qty: {from: 10, to: 3}});
 });
 
-test('low stock lists active products with five or fewer left', async () => {
+test('low stock lists active products with LOW_STOCK_QTY or fewer left', async () => {
   const {id: elsewhere} = await addBranch(server);
   const products = await addProducts(server, [{}, {}, {active: false}]);
-  for (const [at, qty] of [5, 6, 0].entries())
-    await setStock(server, {productId: products[at].id, branchId: elsewhere, qty});
+  for (const [index, qty] of [LOW_STOCK_QTY, LOW_STOCK_QTY + 1, 0].entries())
+    await setStock(server, {productId: products[index].id, branchId: elsewhere, qty});
   const {body} = await operator.get('/admin/stock', {branchId: elsewhere, low: true});
   expect(body).toMatchObject({items: [{productId: products[0].id}], total: 1});
+});
+
+test('stock is low while reservations leave few units, and not after a restock', async () => {
+  const {id: productId} = await addProduct(server);
+  const countLowRows = async () =>
+    (await operator.get('/admin/stock', {productId, low: true})).body.total;
+  await count(productId, 10);
+  await server.sql('UPDATE stock SET reserved = 8 WHERE product_id = $1', [productId]);
+  expect(await countLowRows()).toBe(1);
+  await count(productId, 50);
+  expect(await countLowRows()).toBe(0);
+});
+
+test('a search of the stock list sorts by product name or by quantity', async () => {
+  const products = await addProducts(server, [{name: 'Venda ancha'}, {name: 'Venda fina'}]);
+  await count(products[0].id, 30);
+  await count(products[1].id, 20);
+  const listNames = async sort =>
+    (await operator.get('/admin/stock', {q: 'vend', sort})).body.items.map(row => row.productName);
+  expect(await listNames('productName')).toEqual(['Venda ancha', 'Venda fina']);
+  expect(await listNames('available')).toEqual(['Venda fina', 'Venda ancha']);
 });
 
 test('a negative count, or one of an unknown product, is refused', async () => {

@@ -1,11 +1,16 @@
 import {type CouponTerms, isCouponPublished, priceCart} from '@patli/domain';
 import type {Quote, QuoteBody, Zone} from '@patli/domain/api';
-import {type ProductJson, productJsonSql, toProduct} from '../catalogue/productSql.ts';
+import {
+  createViewer,
+  type ProductJson,
+  productJsonSql,
+  toProduct,
+} from '../catalogue/productSql.ts';
 import {couponOrdersSql} from '../coupons/couponSql.ts';
 import {zoneJsonSql, zoneSql} from '../places/zoneSql.ts';
 import {toIso} from '../toIso.ts';
 
-type PricingRequest = Omit<QuoteBody, 'postcode'> & {userId: string | null; now: number};
+type PricingRequest = {cart: Omit<QuoteBody, 'postcode'>; userId: string | null; now: number};
 
 export type PricingFacts = {
   zone: Zone | null;
@@ -44,28 +49,29 @@ export const pricingSql = (postcode: string): string => `
   ) earned
   LEFT JOIN coupons c ON c.code = $4`;
 
-export const pricingValues = ({now, userId, lines, couponCode}: PricingRequest): unknown[] => [
+export const pricingValues = ({now, userId, cart}: PricingRequest): unknown[] => [
   toIso(now),
   userId,
-  lines.map(line => line.productId),
-  couponCode ?? '',
+  cart.lines.map(line => line.productId),
+  cart.couponCode ?? '',
 ];
 
-const publishedTerms = (terms: CouponTerms | null, now: number): CouponTerms | null =>
+const getPublishedTerms = (terms: CouponTerms | null, now: number): CouponTerms | null =>
   terms && isCouponPublished(terms, now)
     ? {...terms, validFrom: toIso(terms.validFrom), validTo: toIso(terms.validTo)}
     : null;
 
-export const toQuote = (facts: PricingFacts, request: PricingRequest): Quote => {
+export const toQuote = (facts: PricingFacts, {cart, now}: PricingRequest): Quote => {
   const {zone, isMember, freeUnits} = facts;
-  const {now, lines, couponCode, useRewards} = request;
-  const viewer = {now, isMember, hasPostcode: zone !== null};
+  const {lines, couponCode, useRewards} = cart;
+  const viewer = createViewer(now, facts, zone?.postcode);
   const inputs = {
     products: facts.products.map(product => toProduct(product, viewer)),
-    coupon: couponCode ? {code: couponCode, terms: publishedTerms(facts.coupon, now)} : null,
+    coupon: couponCode ? {code: couponCode, terms: getPublishedTerms(facts.coupon, now)} : null,
     freeUnits,
     isMember,
     zoneType: zone?.zoneType ?? null,
   };
-  return {...priceCart({...inputs, lines, useRewards, now}), ...inputs, serverTime: toIso(now)};
+  const pricedCart = priceCart({lines, useRewards, now, ...inputs});
+  return {serverTime: viewer.serverTime, ...pricedCart, ...inputs};
 };

@@ -15,7 +15,7 @@ export class QuotesService {
   ) {}
 
   async quote(caller: Caller | null, body: QuoteBody): Promise<Quote> {
-    const request = {...body, userId: caller?.id ?? null, now: this.clock.now()};
+    const request = {cart: body, userId: caller?.id ?? null, now: this.clock.now()};
     const [facts] = await this.database.query(PRICING, [...pricingValues(request), body.postcode]);
     return toQuote(facts!, request);
   }

@@ -11,6 +11,7 @@ import {Violations} from '../database/violations.ts';
 @Index('products_sku', {synchronize: false})
 @Index('products_search', {synchronize: false})
 @Index('products_by_name', ['sortName', 'id', 'active'])
+@Index('products_by_filters', ['active', 'category', 'requiresPrescription'])
 @Index('products_by_price', ['priceCents', 'id'])
 @Index('products_by_category_name', ['category', 'sortName', 'id'], {where: 'active'})
 @Index('products_by_category_price', ['category', 'priceCents', 'id'], {where: 'active'})

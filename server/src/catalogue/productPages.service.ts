@@ -6,7 +6,7 @@ import {Database, statement} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
 import {zoneSql} from '../places/zoneSql.ts';
 import type {Listing, ListingContext} from './listing.ts';
-import {type ProductJson, productJsonSql, toProduct, viewerOf} from './productSql.ts';
+import {createViewer, type ProductJson, productJsonSql, toProduct} from './productSql.ts';
 
 /** Later pages come back empty. */
 const LAST_PAGE = 500;
@@ -28,12 +28,12 @@ export class ProductPages {
     {page, postcode}: ShelfQuery,
     list: (context: ListingContext) => Listing,
   ): Promise<[page: SearchPage, nextChangeAt: Date | null]> {
-    const viewer = viewerOf(this.clock.now(), caller, postcode);
+    const viewer = createViewer(this.clock.now(), caller, postcode);
     const values: unknown[] = [];
     // The subquery hides the value from the planner, which then keeps one plan for every call.
     const bind = (value: unknown, type: string): string =>
       `(SELECT $${values.push(value)}::${type})`;
-    const now = bind(new Date(viewer.now).toISOString(), 'timestamptz');
+    const now = bind(viewer.serverTime, 'timestamptz');
     const isMember = bind(viewer.isMember, 'boolean');
     const reach = (page > LAST_PAGE ? 1 : page) * PAGE_SIZE;
     const listing = list({bind, now, isMember, reach});

@@ -1,6 +1,6 @@
 import {barcodeKey, isNumberWord, splitWords} from '@patli/domain';
 import type {AdminOffer, productLabelShape} from '@patli/domain/api';
-import type {WhereExpressionBuilder} from 'typeorm';
+import type {ObjectLiteral, WhereExpressionBuilder} from 'typeorm';
 import {ApiError} from '../http/index.ts';
 import type {Queryable} from '../database/database.service.ts';
 import {productThumbnail} from '../images/imageUrls.ts';
@@ -18,16 +18,28 @@ export const productLabel = (
   thumbnailUrl: productThumbnail(product.imageUrls),
 });
 
-/** Keeps the rows whose `product` has the words of `q`, or that SKU or barcode. */
-export const whereProductMatches = (builder: WhereExpressionBuilder, q?: string): void => {
-  if (!q) return;
+const MATCH_SQL =
+  '(search @@ CAST(:lexemes AS tsquery) OR starts_with(upper(sku), upper(:skuPrefix)))';
+
+const getMatchParameters = (q: string): ObjectLiteral => {
   const barcode = barcodeKey(q);
   const words = splitWords(q).map(word => (isNumberWord(word) ? word : `${word}:*`));
-  const lexemes = barcode ? MARK.barcode + barcode : words.join('&') || null;
-  builder.andWhere(
-    '(product.search @@ CAST(:lexemes AS tsquery) OR starts_with(upper(product.sku), upper(:q)))',
-    {lexemes, q},
-  );
+  return {lexemes: barcode ? MARK.barcode + barcode : words.join('&') || null, skuPrefix: q};
+};
+
+/** Keeps the products that have the words of `q`, or that SKU or barcode. */
+export const whereProductMatches = (builder: WhereExpressionBuilder, q?: string): void => {
+  if (q) builder.andWhere(MATCH_SQL, getMatchParameters(q));
+};
+
+/**
+ * Keeps the rows whose `product_id` names such a product. The array makes PostgreSQL look them up
+ * by index: it overestimates the matches of a prefix, and given a join it scans the whole table.
+ */
+export const whereProductIdMatches = (builder: WhereExpressionBuilder, q?: string): void => {
+  if (!q) return;
+  const condition = `product_id = ANY (ARRAY(SELECT id FROM products WHERE ${MATCH_SQL}))`;
+  builder.andWhere(condition, getMatchParameters(q));
 };
 
 /** The product that a request's `productId` names. */

@@ -1,6 +1,7 @@
 import {MAX_LINE_QTY, priceProduct, type Shopper} from '@patli/domain';
 import type {Product} from '@patli/domain/api';
 import {productThumbnail} from '../images/imageUrls.ts';
+import {toIso} from '../toIso.ts';
 
 /** The columns of a `ProductRecord`, from the `products` row named `p`. */
 export const recordColumnsSql = (p: string): string => `
@@ -47,13 +48,18 @@ export const productJsonSql = ({product, now, branchId}: ProductScope): string =
 
 export type ProductJson = Omit<Product, 'thumbnailUrl' | 'unitPriceCents' | 'serverTime'>;
 
-export type Viewer = Shopper & {hasPostcode: boolean};
+export type Viewer = Shopper & {hasPostcode: boolean; serverTime: string};
 
-export const viewerOf = (
+export const createViewer = (
   now: number,
   caller: {isMember: boolean} | null,
   postcode?: string,
-): Viewer => ({now, isMember: caller?.isMember ?? false, hasPostcode: postcode !== undefined});
+): Viewer => ({
+  now,
+  isMember: caller?.isMember ?? false,
+  hasPostcode: postcode !== undefined,
+  serverTime: toIso(now),
+});
 
 /** Completes `json`, in place, as the API's `Product`. */
 export const toProduct = (json: ProductJson, viewer: Viewer): Product =>
@@ -63,5 +69,5 @@ export const toProduct = (json: ProductJson, viewer: Viewer): Product =>
     availableQty: viewer.hasPostcode
       ? Math.max(0, Math.min(json.availableQty ?? 0, MAX_LINE_QTY))
       : null,
-    serverTime: new Date(viewer.now).toISOString(),
+    serverTime: viewer.serverTime,
   });

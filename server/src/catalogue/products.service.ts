@@ -7,7 +7,7 @@ import {ApiError, type Caller, found} from '../http/index.ts';
 import {zoneSql} from '../places/zoneSql.ts';
 import {ProductEntity} from './product.entity.ts';
 import {ProductPages} from './productPages.service.ts';
-import {type ProductJson, productJsonSql, toProduct, viewerOf} from './productSql.ts';
+import {createViewer, type ProductJson, productJsonSql, toProduct} from './productSql.ts';
 import {equivalentsListing} from './shelfListings.ts';
 
 type Lookup = Statement<{product: ProductJson}>;
@@ -53,12 +53,8 @@ export class ProductsService {
     caller: Caller | null,
     postcode?: string,
   ): Promise<Product | undefined> {
-    const viewer = viewerOf(this.clock.now(), caller, postcode);
-    const [row] = await this.database.query(by, [
-      key,
-      new Date(viewer.now).toISOString(),
-      postcode,
-    ]);
+    const viewer = createViewer(this.clock.now(), caller, postcode);
+    const [row] = await this.database.query(by, [key, viewer.serverTime, postcode]);
     return row && toProduct(row.product, viewer);
   }
 }

@@ -19,11 +19,7 @@ export const discountedByPriceSql = (
   });
 
 /** The first `limit` products by what the shopper pays: two indexes, merged as they are read. */
-export const byPriceSql = (
-  context: ListingContext,
-  {category, sort}: Shelf,
-  limit: number,
-): string => {
+const byPriceSql = (context: ListingContext, {category, sort}: Shelf, limit: number): string => {
   const direction = directionOf(sort);
   return `(${discountedByPriceSql(context, {category, sort})} LIMIT ${limit})
     UNION ALL (

@@ -8,15 +8,19 @@ export type AdminListOptions = {
   defaultSort: [field: string, order: 'asc' | 'desc'];
   /** Expressions in which `q` is looked for, ignoring case and accents. */
   searchable?: string[];
+  /** Required to-one relations to load with each item. The count does not join them. */
+  relations?: string[];
+  /** The property that breaks ties and that `ids` filters by, when it is not `id`. */
+  idProperty?: string;
 };
 
-/** Adds a back-office list's filters and order to a builder whose main entity has an `id`. */
+/** Adds a back-office list's filters and order to `builder`. */
 export const filterAndSort = <Entity extends ObjectLiteral>(
   builder: SelectQueryBuilder<Entity>,
   query: AdminListQuery,
-  {sortable, defaultSort, searchable = []}: AdminListOptions,
+  {sortable, defaultSort, searchable = [], idProperty = 'id'}: AdminListOptions,
 ): SelectQueryBuilder<Entity> => {
-  const id = `${builder.alias}.id`;
+  const id = `${builder.alias}.${idProperty}`;
   if (query.ids) builder.andWhere(`${id} = ANY(:listIds)`, {listIds: query.ids});
   if (query.q && searchable.length > 0) {
     const matches = searchable.map(
@@ -35,6 +39,10 @@ export const filterAndSort = <Entity extends ObjectLiteral>(
   return builder.orderBy(expression, direction).addOrderBy(id, direction);
 };
 
+/** `getCount` counts distinct ids when there is a join, which is many times slower. */
+export const countRows = async (builder: SelectQueryBuilder<ObjectLiteral>): Promise<number> =>
+  (await builder.clone().orderBy().select('count(*)', 'total').getRawOne<{total: number}>())!.total;
+
 /** One page of a back-office list. The builder may join to-one relations only. */
 export const adminList = async <Entity extends ObjectLiteral, Item>(
   builder: SelectQueryBuilder<Entity>,
@@ -42,9 +50,13 @@ export const adminList = async <Entity extends ObjectLiteral, Item>(
   options: AdminListOptions,
   toItem: (entity: Entity) => Item,
 ): Promise<Page<Item>> => {
-  const [entities, total] = await filterAndSort(builder, query, options)
+  const page = filterAndSort(builder, query, options)
+    .clone()
     .offset((query.page - 1) * query.perPage)
-    .limit(query.perPage)
-    .getManyAndCount();
+    .limit(query.perPage);
+  for (const relation of options.relations ?? []) {
+    page.innerJoinAndSelect(`${page.alias}.${relation}`, relation);
+  }
+  const [entities, total] = await Promise.all([page.getMany(), countRows(builder)]);
   return {items: entities.map(entity => toItem(entity)), total, page: query.page};
 };

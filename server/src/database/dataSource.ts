@@ -27,8 +27,9 @@ export const openDataSource = async (url: string, poolSize = 2): Promise<DataSou
     installExtensions: false,
     extra: {
       types: columnParsers,
-      // Compiling a list's plan takes longer than running it.
-      options: '-c jit=off',
+      // Compiling a list's plan takes longer than running it. The default `random_page_cost` is for
+      // spinning disks, and makes the planner scan a whole table to join a few hundred rows.
+      options: '-c jit=off -c random_page_cost=1.1',
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
       // A connection holds its prepared statements, so an idle one is worth keeping for a while.

@@ -1,11 +1,11 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import type {ClientBase, Pool} from 'pg';
 
 /** SQL that each connection parses and plans once. `row` only carries the type. */
 export type Statement<Row> = {name: string; text: string; row?: Row};
 
 export const statement = <Row = never>(text: string): Statement<Row> => ({
-  name: createHash('sha256').update(text).digest('base64url'),
+  name: hash('sha256', text, 'base64url'),
   text,
 });
 

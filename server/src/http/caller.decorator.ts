@@ -5,7 +5,6 @@ import type {FastifyRequest} from 'fastify';
 export type Caller = {
   id: string;
   sessionId: string;
-  expiresAt: Date;
   role: Role;
   isMember: boolean;
   email: string;

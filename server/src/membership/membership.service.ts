@@ -2,7 +2,12 @@ import {Injectable} from '@nestjs/common';
 import type {Membership, Reward} from '@patli/domain/api';
 import {IsNull} from 'typeorm';
 import {UserEntity} from '../accounts/user.entity.ts';
-import {type ProductJson, productJsonSql, toProduct} from '../catalogue/productSql.ts';
+import {
+  createViewer,
+  type ProductJson,
+  productJsonSql,
+  toProduct,
+} from '../catalogue/productSql.ts';
 import {Clock} from '../clock.ts';
 import {Database, statement} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
@@ -52,7 +57,7 @@ export class MembershipService {
       this.database.query(REWARDS, [id, toIso(now), postcode]),
     ]);
     const memberSince = user?.since ? toIso(user.since) : null;
-    const viewer = {now, isMember: memberSince !== null, hasPostcode: postcode !== undefined};
+    const viewer = createViewer(now, {isMember: memberSince !== null}, postcode);
     return {
       memberSince,
       rewards: rewards.map(reward => ({...reward, product: toProduct(reward.product, viewer)})),

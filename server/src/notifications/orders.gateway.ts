@@ -6,7 +6,7 @@ import {
   WebSocketServer,
 } from '@nestjs/websockets';
 import type {OrderStatusEvent} from '@patli/domain/api';
-import {auditTime, exhaustMap, interval, Subject, Subscription} from 'rxjs';
+import {auditTime, buffer, exhaustMap, filter, interval, Subject, Subscription} from 'rxjs';
 import type {Server, Socket} from 'socket.io';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {Clock} from '../clock.ts';
@@ -16,10 +16,14 @@ import {SessionsService} from '../sessions/sessions.service.ts';
 import {toIso} from '../toIso.ts';
 
 type Events = {'order:status': (event: OrderStatusEvent) => void; 'queue:changed': () => void};
-type CallerSocket = Socket<object, Events, object, Caller>;
+type OrderChange = OrderStatusEvent & {userId: string};
+type InstanceEvents = {'orders:changed': (changes: OrderChange[]) => void};
+type CallerSocket = Socket<object, Events, InstanceEvents, Caller>;
 
 const OPERATORS_ROOM = 'operators';
 const QUEUE_SIGNAL_MS = 250;
+/** A message to the other instances is a database write, so changes this close share one. */
+const RELAY_BATCH_MS = 20;
 const SESSION_CHECK_MS = 5000;
 
 const DEAD_SESSIONS = statement<{id: string}>(`
@@ -30,9 +34,10 @@ const DEAD_SESSIONS = statement<{id: string}>(`
 @WebSocketGateway()
 export class OrdersGateway implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy {
   @WebSocketServer()
-  private readonly server!: Server<object, Events, object, Caller>;
+  private readonly server!: Server<object, Events, InstanceEvents, Caller>;
   private readonly logger = new Logger(OrdersGateway.name);
   private readonly queueChanges = new Subject<void>();
+  private readonly orderChanges = new Subject<OrderChange>();
   private readonly timers = new Subscription();
 
   constructor(
@@ -51,6 +56,13 @@ export class OrdersGateway implements OnGatewayInit, OnGatewayConnection, OnModu
         () => next(new Error('unavailable')),
       );
     });
+    this.server.on('orders:changed', changes => this.emitToLocalOwners(changes));
+    this.orderChanges
+      .pipe(
+        buffer(this.orderChanges.pipe(auditTime(RELAY_BATCH_MS))),
+        filter(changes => changes.length > 0),
+      )
+      .subscribe(changes => this.server.serverSideEmit('orders:changed', changes));
     this.timers.add(
       this.queueChanges
         .pipe(auditTime(QUEUE_SIGNAL_MS))
@@ -69,18 +81,30 @@ export class OrdersGateway implements OnGatewayInit, OnGatewayConnection, OnModu
   }
 
   onModuleDestroy(): void {
+    // Completion relays the last batch.
+    this.orderChanges.complete();
     this.timers.unsubscribe();
   }
 
   /** Also sent, with the status unchanged, when tracking is added or a refund completes. */
   tell({id, status, userId}: OrderStatusEvent & {userId: string | null}): void {
-    if (userId) this.server.to(userId).emit('order:status', {id, status});
+    if (userId) {
+      const change = {id, status, userId};
+      this.emitToLocalOwners([change]);
+      this.orderChanges.next(change);
+    }
     this.tellOperators();
   }
 
   /** Changes that come close together make one signal. */
   tellOperators(): void {
     this.queueChanges.next();
+  }
+
+  private emitToLocalOwners(changes: OrderChange[]): void {
+    for (const {id, status, userId} of changes) {
+      this.server.local.to(userId).emit('order:status', {id, status});
+    }
   }
 
   private async admit(socket: CallerSocket): Promise<boolean> {

@@ -14,7 +14,7 @@ import {
 import {AuditService} from '../audit/audit.service.ts';
 import {deletionOf} from '../audit/deletionOf.ts';
 import {lockCatalogue} from '../catalogue/lockCatalogue.ts';
-import {namedProduct, productLabel, whereProductMatches} from '../catalogue/productReferences.ts';
+import {namedProduct, productLabel, whereProductIdMatches} from '../catalogue/productReferences.ts';
 import type {Change} from '../catalogue/saveProducts.ts';
 import {adminList, type AdminListOptions} from '../database/adminList.ts';
 import {Database, type Transaction} from '../database/database.service.ts';
@@ -36,6 +36,7 @@ const LIST: AdminListOptions = {
     membersOnly: 'offer.membersOnly',
   },
   defaultSort: ['startsAt', 'desc'],
+  relations: ['product'],
 };
 
 const toRecord = (offer: OfferRecord): OfferRecord => {
@@ -64,7 +65,7 @@ export class AdminOffersService {
 
   list(query: AdminOfferQuery): Promise<Page<AdminOffer>> {
     const {productId, membersOnly, week} = query;
-    const builder = this.withProducts();
+    const builder = this.database.manager.createQueryBuilder(OfferEntity, 'offer');
     if (productId) builder.andWhere({productId});
     if (membersOnly !== undefined) builder.andWhere({membersOnly});
     if (week) {
@@ -74,12 +75,16 @@ export class AdminOffersService {
         offerWindow(startsAt, endsAt),
       );
     }
-    whereProductMatches(builder, query.q);
+    whereProductIdMatches(builder, query.q);
     return adminList(builder, query, LIST, toItem);
   }
 
   async get(id: string): Promise<AdminOffer> {
-    return toItem(found(await this.withProducts().where({id}).getOne()));
+    const [offer] = await this.database.manager.find(OfferEntity, {
+      where: {id},
+      relations: {product: true},
+    });
+    return toItem(found(offer));
   }
 
   create(operator: Caller, input: OfferInput): Promise<AdminOffer> {
@@ -114,12 +119,6 @@ export class AdminOffersService {
       });
       return result;
     });
-  }
-
-  private withProducts() {
-    return this.database.manager
-      .createQueryBuilder(OfferEntity, 'offer')
-      .leftJoinAndSelect('offer.product', 'product');
   }
 
   private async save(

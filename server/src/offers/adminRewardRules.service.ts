@@ -7,7 +7,7 @@ import type {
   RewardRulePatch,
 } from '@patli/domain/api';
 import {AuditService} from '../audit/audit.service.ts';
-import {namedProduct, productLabel, whereProductMatches} from '../catalogue/productReferences.ts';
+import {namedProduct, productLabel, whereProductIdMatches} from '../catalogue/productReferences.ts';
 import {adminList, type AdminListOptions} from '../database/adminList.ts';
 import {Database} from '../database/database.service.ts';
 import {ApiError, type Caller, found} from '../http/index.ts';
@@ -24,6 +24,7 @@ const LIST: AdminListOptions = {
     active: 'rule.active',
   },
   defaultSort: ['productName', 'asc'],
+  relations: ['product'],
 };
 
 const toItem = ({product, ...rule}: RewardRuleEntity): AdminRewardRule => ({
@@ -40,15 +41,19 @@ export class AdminRewardRulesService {
 
   list(query: AdminRewardRuleQuery): Promise<Page<AdminRewardRule>> {
     const {productId, active} = query;
-    const builder = this.withProducts();
+    const builder = this.database.manager.createQueryBuilder(RewardRuleEntity, 'rule');
     if (productId) builder.andWhere({productId});
     if (active !== undefined) builder.andWhere({active});
-    whereProductMatches(builder, query.q);
+    whereProductIdMatches(builder, query.q);
     return adminList(builder, query, LIST, toItem);
   }
 
   async get(id: string): Promise<AdminRewardRule> {
-    return toItem(found(await this.withProducts().where({id}).getOne()));
+    const [rule] = await this.database.manager.find(RewardRuleEntity, {
+      where: {id},
+      relations: {product: true},
+    });
+    return toItem(found(rule));
   }
 
   create(operator: Caller, input: RewardRuleInput): Promise<AdminRewardRule> {
@@ -82,11 +87,5 @@ export class AdminRewardRulesService {
       await this.audit.record(tx, operator, {subject, subjectId: id, before, after});
     });
     return this.get(id);
-  }
-
-  private withProducts() {
-    return this.database.manager
-      .createQueryBuilder(RewardRuleEntity, 'rule')
-      .leftJoinAndSelect('rule.product', 'product');
   }
 }

@@ -8,9 +8,10 @@ const SET_BY_TRIGGER = {insert: false, update: false};
 @Check('offers_price', 'offer_price_cents > 0')
 @Check('offers_dates', 'starts_at <= ends_at AND live_from < live_until')
 @Index('offers_by_product', ['productId', 'liveUntil'])
-@Index('offers_by_start', ['liveFrom'])
-@Index('offers_by_end', ['liveUntil'])
+@Index('offers_by_start', ['liveFrom', 'id'])
+@Index('offers_by_end', ['liveUntil', 'liveFrom'])
 @Index('offers_by_saving', {synchronize: false})
+@Index('offers_by_category_saving', {synchronize: false})
 @Index('offers_by_price', {synchronize: false})
 @Index('offers_by_list_price', {synchronize: false})
 export class OfferEntity {
@@ -43,10 +44,16 @@ export class OfferEntity {
   @Column('boolean')
   membersOnly!: boolean;
 
-  /** Triggers keep this and `category` equal to the product's, so that an index can order offers. */
+  /** Triggers copy this column and those below from the product, so that lists need no join. */
   @Column({type: 'int', ...SET_BY_TRIGGER})
   listPriceCents!: number;
 
   @Column({type: 'text', ...SET_BY_TRIGGER})
   category!: Category;
+
+  @Column({type: 'boolean', ...SET_BY_TRIGGER})
+  productActive!: boolean;
+
+  @Column({type: 'boolean', ...SET_BY_TRIGGER})
+  requiresPrescription!: boolean;
 }

@@ -17,11 +17,16 @@ export const unitPriceSql = ({now, isMember}: ShopperSql): string => `least(p.pr
 export const isOnOfferSql = (now: string): string =>
   `${unitPriceSql({now, isMember: 'true'})} < p.price_cents`;
 
+/** The product of the offer `o`. `products` is read only by a query that uses `search`. */
+const OFFERED_PRODUCT_SQL = `(
+  SELECT o.product_id AS id, o.list_price_cents AS price_cents, o.product_active AS active,
+    o.requires_prescription, (SELECT search FROM products WHERE id = o.product_id) AS search)`;
+
 type OfferWalk = {scope: string; offerScope: string; key: string; direction: Direction};
 
 /**
  * A query of (id, key) over the offers (`o`) that set this shopper's prices, in an index's order.
- * The product (`p`) is tested in a subquery: given a join, the planner may hash every product first.
+ * The product (`p`) is tested in a subquery, or the planner would expect few rows and sort them all.
  */
 export const discountedSql = (
   shopper: ShopperSql,
@@ -31,5 +36,5 @@ export const discountedSql = (
   WHERE ${isLiveSql('o', shopper.now)} AND ${offerScope} AND (
     SELECT ${scope} AND o.offer_price_cents < p.price_cents
       AND o.offer_price_cents = ${unitPriceSql(shopper)}
-    FROM products p WHERE p.id = o.product_id)
+    FROM ${OFFERED_PRODUCT_SQL} p)
   ORDER BY ${key} ${direction}, o.product_id ${direction}`;

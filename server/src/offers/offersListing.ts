@@ -11,20 +11,21 @@ import {discountedSql, unitPriceSql} from './offerSql.ts';
 const COUNT_STEP = 100;
 const SHARE_PAID = 'o.offer_price_cents::float8 / o.list_price_cents';
 
-/** The first `count` products on offer. `scope` is a further condition on the product, `p`. */
+/** The first `count` products on offer. `scope` filters the product `p`, `offerScope` the offer `o`. */
 export const onOfferSql = (
   context: ListingContext,
   {category, sort, membersOnly, advertisable}: Omit<OffersQuery, 'page'>,
   count: number,
-  scope = 'true',
+  {scope, offerScope} = {scope: 'true', offerScope: 'true'},
 ): string => {
-  const {now, isMember} = context;
-  const limit = `LIMIT ${count}`;
+  const {bind, now, isMember} = context;
+  // Given the number, the planner expects to need most live offers, and prices and sorts them all.
+  const limit = `LIMIT ${bind(count, 'int')}`;
   const direction = directionOf(sort);
   const bySaving = sort === 'saving';
   const walk = {
     scope: `p.active AND ${scope} ${advertisable ? 'AND NOT p.requires_prescription' : ''}`,
-    offerScope: inCategorySql(context, 'o', category),
+    offerScope: `${inCategorySql(context, 'o', category)} AND ${offerScope}`,
     key: bySaving ? SHARE_PAID : 'o.offer_price_cents',
     direction,
   };

@@ -18,8 +18,8 @@ const refundOf = ({charge, totalCents: amountCents}: OrderRecord): Order['refund
 };
 
 const toLine = ({sku, imageUrls, ...line}: OrderRecord['lines'][number]): OrderLine => ({
-  ...line,
   thumbnailUrl: productThumbnail(imageUrls),
+  ...line,
 });
 
 export const toOrder = (record: OrderRecord): Order => {

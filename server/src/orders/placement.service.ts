@@ -45,7 +45,7 @@ export class PlacementService {
   private async placeIn(tx: Transaction, {userId, attempt, body}: Placement): Promise<OrderRecord> {
     await lockCustomer(tx, userId);
     const now = this.clock.now();
-    const request = {...body, userId, now};
+    const request = {cart: body, userId, now};
     const values = [...pricingValues(request), body.addressId, attempt.key];
     const facts = (await tx.query(PLACEMENT_FACTS, values))[0]!;
     if (facts.earlier) {
@@ -64,7 +64,6 @@ export class PlacementService {
     const payBy = terms.status === 'pending' ? now + PAYMENT_WINDOW_MS : null;
     const usedCoupon = quote.discountCents > 0 ? quote.coupon : null;
     const fields = {
-      ...terms,
       userId,
       idempotencyKey: attempt.key,
       requestHash: attempt.requestHash,
@@ -82,6 +81,7 @@ export class PlacementService {
       payBy: payBy ? new Date(payBy) : null,
       promisedAt: payBy ? null : new Date(orderPromise({mode, slot}, now)),
       createdAt: new Date(now),
+      ...terms,
     };
     const order = await insertOrder(tx, fields, quote.lines);
 

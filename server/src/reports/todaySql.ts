@@ -35,19 +35,12 @@ export const OPEN_ORDERS = statement<{status: OrderStatus; orders: number; late:
 export const STUCK_REFUNDS = statement<Pick<Today, 'stuckRefunds'>>(`
   SELECT count(*) AS "stuckRefunds" FROM orders WHERE ${IN_BRANCH} AND id IN (${STUCK_REFUNDS_SQL})`);
 
-const lowStockSql = (condition: string): string => `
-  SELECT p.id AS "productId", p.sku, p.name, b.id AS "branchId", b.name AS "branchName",
-    greatest(qty - reserved, 0) AS "availableQty"
-  FROM stock JOIN products p ON p.id = product_id JOIN branches b ON b.id = branch_id
-  WHERE ${IN_BRANCH} AND p.active AND b.active AND ${condition}`;
-
-const IS_DRAINED_BY_ORDERS = `qty - reserved <= ${LOW_STOCK_QTY} AND (product_id, branch_id) IN (
-  SELECT line.product_id, o.branch_id
-  FROM orders o JOIN order_lines line ON line.order_id = o.id WHERE ${IS_OPEN_SQL})`;
-
-// An index on what is available would slow every reservation, so each cause is looked up by itself.
 export const LOW_STOCK = statement<Today['lowStock'][number]>(`
-  (${lowStockSql(`qty <= ${LOW_STOCK_QTY}`)}
-    ORDER BY qty, product_id, branch_id LIMIT ${LOW_STOCK_ROWS})
-  UNION ${lowStockSql(IS_DRAINED_BY_ORDERS)}
-  ORDER BY "availableQty", name, "branchName" LIMIT ${LOW_STOCK_ROWS}`);
+  SELECT * FROM (
+    SELECT p.id AS "productId", p.sku, p.name, b.id AS "branchId", b.name AS "branchName",
+      greatest(low_qty, 0) AS "availableQty"
+    FROM stock JOIN products p ON p.id = product_id JOIN branches b ON b.id = branch_id
+    WHERE ${IN_BRANCH} AND p.active AND b.active AND low_qty <= ${LOW_STOCK_QTY}
+    ORDER BY low_qty, product_id, branch_id LIMIT ${LOW_STOCK_ROWS}
+  ) lowest
+  ORDER BY "availableQty", name, "branchName"`);

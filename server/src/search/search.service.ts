@@ -82,7 +82,7 @@ export class SearchService {
     let page = await read(matchTerms(q, strict, required));
     if (page.total === 0 && terms.some(isLoneLetter))
       page = await read(matchTerms(q, terms, required));
-    return page.total > 0 ? {...page, correctedQuery: correctedQuery(q, terms)} : page;
+    return page.total > 0 ? {correctedQuery: correctedQuery(q, terms), ...page} : page;
   }
 
   /** What each word of a query stands for, or null when no product can have them all. */

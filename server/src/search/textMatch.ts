@@ -40,6 +40,9 @@ const usesOf = ({whole, longer}: SearchTerm): number =>
 /** Beside a word this many times rarer, a word is cheaper to test on rows than to look up. */
 const TOO_COMMON = 40;
 
+/** Above this many candidate rows, looking up a prefix is cheaper than testing them in each tier. */
+const MAX_ROWS_PER_TIER = 200;
+
 /** Products that have all these lexemes. */
 export const matchLexemes = (lexemes: string[]): TextMatch => {
   const query = lexemes.map(quoted).join('&');
@@ -52,14 +55,20 @@ export const matchTerms = (query: string, terms: SearchTerm[], required: string[
   const closed = terms.filter(term => !isOpenEnded(term));
   const rarest = Math.min(...closed.map(usesOf));
   const seeksPrefix = rarest > BROAD && closed.length < terms.length;
-  const isSought = (term: SearchTerm, mark: string): boolean =>
-    isOpenEnded(term) ? seeksPrefix : mark !== MARK.anywhere || usesOf(term) <= rarest * TOO_COMMON;
+  const isSought = (read: Reading, term: SearchTerm, mark: string): boolean => {
+    const isMarked = mark !== MARK.anywhere;
+    const isPrefix = read === asWordStart && isOpenEnded(term);
+    if (isPrefix) return seeksPrefix || (isMarked && rarest > MAX_ROWS_PER_TIER);
+    return isMarked || usesOf(term) <= rarest * TOO_COMMON;
+  };
 
   const probe = (read: Reading, firstMark: string): Probe => {
-    const marked = terms.map((term, at) => [term, at === 0 ? firstMark : MARK.anywhere] as const);
+    const marked = terms.map(
+      (term, index) => [term, index === 0 ? firstMark : MARK.anywhere] as const,
+    );
     const allOf = (parts: typeof marked): string =>
       [...parts.map(part => read(...part)), ...required.map(quoted)].join('&');
-    return {seek: allOf(marked.filter(part => isSought(...part))), keep: allOf(marked)};
+    return {seek: allOf(marked.filter(part => isSought(read, ...part))), keep: allOf(marked)};
   };
 
   const readings = [
@@ -73,9 +82,9 @@ export const matchTerms = (query: string, terms: SearchTerm[], required: string[
     ...readings.flatMap(read => [probe(read, MARK.startsName), probe(read, MARK.inTitle)]),
     ...readings.map(read => probe(read, MARK.anywhere)),
   ];
-  const tiers = ranked.map(({seek, keep}, at) => ({
+  const tiers = ranked.map(({seek, keep}, index) => ({
     seek,
-    keep: [keep, ...ranked.slice(0, at).map(earlier => `!(${earlier.keep})`)].join('&'),
+    keep: [keep, ...ranked.slice(0, index).map(earlier => `!(${earlier.keep})`)].join('&'),
   }));
-  return {...everything, tiers, isBroad: rarest > BROAD, seeksPrefix};
+  return {tiers, isBroad: rarest > BROAD, seeksPrefix, ...everything};
 };

@@ -1,7 +1,8 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {hash, randomBytes} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {DAY_MS, HOUR_MS} from '@patli/domain';
 import type {PushTokenBody, Role, Session} from '@patli/domain/api';
+import DataLoader from 'dataloader';
 import type {FindOptionsWhere} from 'typeorm';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {toUser} from '../accounts/toUser.ts';
@@ -21,16 +22,28 @@ import {SessionEntity} from './session.entity.ts';
 const IDLE_LIFE_MS: Record<Role, number> = {customer: 60 * DAY_MS, operator: 12 * HOUR_MS};
 const RENEW_EVERY_MS = HOUR_MS;
 
-const FIND_CALLER = statement<Caller>(`
-  SELECT u.id, s.id AS "sessionId", u.role, u.member_since IS NOT NULL AS "isMember",
-         u.email, s.expires_at AS "expiresAt"
-  FROM sessions s JOIN users u ON u.id = s.user_id
-  WHERE s.token_hash = $1`);
+type SessionRecord = {caller: Caller; expiresAt: string};
 
-const hashToken = (token: string): Buffer => createHash('sha256').update(token).digest();
+// One row for each token hash, in order. The subquery keeps one plan for batches of every size.
+const FIND_SESSIONS = statement<{session: SessionRecord | null}>(`
+  SELECT (
+    SELECT json_build_object('expiresAt', s.expires_at, 'caller', json_build_object('id', u.id,
+      'sessionId', s.id, 'role', u.role, 'isMember', u.member_since IS NOT NULL, 'email', u.email))
+    FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.token_hash = requested.token_hash
+  ) AS session
+  FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY requested (token_hash, position)
+  ORDER BY position`);
+
+const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
 
 @Injectable()
 export class SessionsService {
+  /** Requests that arrive in the same event loop iteration share one query. Nothing is cached. */
+  private readonly sessionLoader = new DataLoader(
+    (tokens: readonly string[]) => this.database.query(FIND_SESSIONS, [tokens.map(hashToken)]),
+    {cache: false, batchScheduleFn: setImmediate},
+  );
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -51,12 +64,15 @@ export class SessionsService {
 
   /** Whose live session this token is. Using a session extends it. */
   async findCaller(token: string): Promise<Caller | null> {
-    const [caller] = await this.database.query(FIND_CALLER, [hashToken(token)]);
+    const {session} = await this.sessionLoader.load(token);
+    if (!session) return null;
+    const {caller} = session;
     const now = this.clock.now();
-    if (!caller || caller.expiresAt.getTime() <= now) return null;
-    const renewed = now + IDLE_LIFE_MS[caller.role];
-    if (renewed - caller.expiresAt.getTime() >= RENEW_EVERY_MS) {
-      const expiresAt = new Date(renewed);
+    const currentExpiry = Date.parse(session.expiresAt);
+    if (currentExpiry <= now) return null;
+    const renewedExpiry = now + IDLE_LIFE_MS[caller.role];
+    if (renewedExpiry - currentExpiry >= RENEW_EVERY_MS) {
+      const expiresAt = new Date(renewedExpiry);
       await this.database.manager.update(SessionEntity, caller.sessionId, {expiresAt});
     }
     return caller;

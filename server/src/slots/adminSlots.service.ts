@@ -25,6 +25,10 @@ const LIST: AdminListOptions = {
   searchable: ['branch.name'],
 };
 
+// The range covers the date in every time zone, and lets an index skip the other days.
+const STARTS_ON_DATE_SQL = `date(timezone(branch.timeZone, slot.startsAt)) = :date
+  AND slot.startsAt BETWEEN CAST(:date AS date) - 2 AND CAST(:date AS date) + 3`;
+
 const ADD_EXTRA = statement<{id: string}>(`
   INSERT INTO slots (branch_id, starts_at, ends_at, is_extra) VALUES ($1, $2, $3, true)
   ON CONFLICT ON CONSTRAINT slots_window DO UPDATE SET is_extra = true
@@ -86,7 +90,7 @@ export class AdminSlotsService {
         shown: ids ?? offered,
       });
     if (branchId) builder.andWhere({branchId});
-    if (date) builder.andWhere('date(timezone(branch.timeZone, slot.startsAt)) = :date', {date});
+    if (date) builder.andWhere(STARTS_ON_DATE_SQL, {date});
     else if (!ids) builder.andWhere('slot.endsAt > :now', {now: new Date(now)});
     const page = await adminList(builder, query, LIST, slot => slot.id);
     return {...page, items: await readSlots(this.database, page.items, now)};

@@ -6,16 +6,16 @@ import {
   type Page,
   type StockCount,
 } from '@patli/domain/api';
-import type {ObjectLiteral, SelectQueryBuilder} from 'typeorm';
+import {In, type SelectQueryBuilder} from 'typeorm';
 import {AuditService} from '../audit/audit.service.ts';
 import {ProductEntity} from '../catalogue/product.entity.ts';
 import {
   type Labelled,
   namedProduct,
   productLabel,
-  whereProductMatches,
+  whereProductIdMatches,
 } from '../catalogue/productReferences.ts';
-import {type AdminListOptions, filterAndSort} from '../database/adminList.ts';
+import {type AdminListOptions, countRows, filterAndSort} from '../database/adminList.ts';
 import {Database} from '../database/database.service.ts';
 import type {Caller} from '../http/index.ts';
 import {BranchEntity} from '../places/branch.entity.ts';
@@ -32,14 +32,20 @@ const LIST: AdminListOptions = {
     available: '(stock.qty - stock.reserved)',
   },
   defaultSort: ['productName', 'asc'],
+  idProperty: 'productId',
 };
 
-type Row = StockEntity & Labelled & {branchName: string};
+// Few products are inactive, so excluding them is cheaper than joining the active ones.
+const IS_LOW_SQL = `stock.lowQty <= ${LOW_STOCK_QTY}
+  AND NOT EXISTS (SELECT FROM products WHERE id = stock.product_id AND NOT active)`;
 
-const toItem = (row: Row): AdminStock => {
-  const {productId, branchId, branchName, qty, reserved} = row;
-  return {id: stockId(row), productId, branchId, branchName, qty, reserved, ...productLabel(row)};
-};
+type StockRow = StockCount & {reserved: number; branchName: string};
+
+const toItem = (row: StockRow, product: Labelled): AdminStock => ({
+  id: stockId(row),
+  ...row,
+  ...productLabel(product),
+});
 
 @Injectable()
 export class StockService {
@@ -49,21 +55,20 @@ export class StockService {
   ) {}
 
   async list(query: AdminStockQuery): Promise<Page<AdminStock>> {
-    const rows = await filterAndSort(this.matching(query), query, LIST)
-      .innerJoin(BranchEntity, 'branch', 'branch.id = stock.branchId')
-      .addOrderBy('branch.name')
-      .addOrderBy('branch.id')
-      .select(
-        `stock.product_id AS "productId", stock.branch_id AS "branchId", qty, reserved,
-        branch.name AS "branchName", product.name AS name, sku, presentation, image_urls AS "imageUrls"`,
-      )
-      .offset((query.page - 1) * query.perPage)
-      .limit(query.perPage)
-      .getRawMany<Row>();
-    const count = await this.matching(query)
-      .select('count(*)', 'total')
-      .getRawOne<{total: number}>();
-    return {items: rows.map(toItem), total: count!.total, page: query.page};
+    const [rows, total] = await Promise.all([
+      this.readPage(query),
+      countRows(this.filterStock(query)),
+    ]);
+    const products = await this.database.manager.findBy(ProductEntity, {
+      id: In(rows.map(row => row.productId)),
+    });
+    const items = rows.map(row =>
+      toItem(
+        row,
+        products.find(({id}) => id === row.productId)!,
+      ),
+    );
+    return {items, total, page: query.page};
   }
 
   count(operator: Caller, after: StockCount): Promise<AdminStock> {
@@ -82,28 +87,39 @@ export class StockService {
         before: before ?? undefined,
         after,
       });
-      return toItem({
-        ...product,
-        ...after,
-        branchName: branch.name,
-        reserved: before?.reserved ?? 0,
-      });
+      return toItem({...after, branchName: branch.name, reserved: before?.reserved ?? 0}, product);
     });
   }
 
-  private matching({
+  private readPage(query: AdminStockQuery): Promise<StockRow[]> {
+    const {sort = LIST.defaultSort[0], page, perPage} = query;
+    const builder = this.filterStock(query);
+    if (sort === 'productName') {
+      builder.innerJoin(ProductEntity, 'product', 'product.id = stock.productId');
+    }
+    return filterAndSort(builder, query, LIST)
+      .innerJoin(BranchEntity, 'branch', 'branch.id = stock.branchId')
+      .addOrderBy('branch.name')
+      .addOrderBy('branch.id')
+      .select(
+        'product_id AS "productId", branch_id AS "branchId", qty, reserved, branch.name AS "branchName"',
+      )
+      .offset((page - 1) * perPage)
+      .limit(perPage)
+      .getRawMany<StockRow>();
+  }
+
+  private filterStock({
     branchId,
     productId,
     low,
     q,
-  }: AdminStockQuery): SelectQueryBuilder<ObjectLiteral> {
-    const builder = this.database.manager
-      .createQueryBuilder<ObjectLiteral>(ProductEntity, 'product')
-      .innerJoin(StockEntity, 'stock', 'stock.productId = product.id');
-    if (branchId) builder.andWhere('stock.branchId = :branchId', {branchId});
-    if (productId) builder.andWhere('stock.productId = :productId', {productId});
-    if (low) builder.andWhere(`product.active AND stock.qty - stock.reserved <= ${LOW_STOCK_QTY}`);
-    whereProductMatches(builder, q);
+  }: AdminStockQuery): SelectQueryBuilder<StockEntity> {
+    const builder = this.database.manager.createQueryBuilder(StockEntity, 'stock');
+    if (branchId) builder.andWhere({branchId});
+    if (productId) builder.andWhere({productId});
+    if (low) builder.andWhere(IS_LOW_SQL);
+    whereProductIdMatches(builder, q);
     return builder;
   }
 }

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {AccountEvents} from '../../src/accounts/accountEvents.service.ts';
 import {HousekeepingService} from '../../src/accounts/housekeeping.service.ts';
 import {removeOperator, saveOperator} from '../../src/accounts/saveOperator.ts';
+import {SessionsService} from '../../src/sessions/sessions.service.ts';
 import {useServer} from '../support/server.ts';
 import {logIn, PASSWORD, signUp} from './support.ts';
 
@@ -128,4 +129,13 @@ test('removing an operator signs them out', async () => {
   expect(await removeOperator(server.database.manager, operator.user.email)).toBe(true);
   expect(await statusOf(operator)).toBe(401);
   expect(await removeOperator(server.database.manager, operator.user.email)).toBe(false);
+});
+
+test('tokens that are looked up together each get their own caller', async () => {
+  const [first, second] = [await server.customer(), await server.customer()];
+  const sessions = server.app.get(SessionsService);
+  const callers = await Promise.all(
+    [second.token, 'unknown', first.token, second.token].map(token => sessions.findCaller(token)),
+  );
+  expect(callers.map(caller => caller?.id)).toEqual([second.id, undefined, first.id, second.id]);
 });

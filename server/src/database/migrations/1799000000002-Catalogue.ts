@@ -28,6 +28,7 @@ const PRODUCTS = `
   CREATE UNIQUE INDEX products_sku ON products (upper(sku) text_pattern_ops);
   CREATE INDEX products_search ON products USING gin (search);
   CREATE INDEX products_by_name ON products (sort_name, id, active);
+  CREATE INDEX products_by_filters ON products (active, category, requires_prescription);
   CREATE INDEX products_by_price ON products (price_cents, id);
   CREATE INDEX products_by_category_name ON products (category, sort_name, id) WHERE active;
   CREATE INDEX products_by_category_price ON products (category, price_cents, id) WHERE active;
@@ -120,11 +121,20 @@ const PLACES = `
     branch_id uuid CONSTRAINT stock_branch REFERENCES branches,
     qty int NOT NULL,
     reserved int NOT NULL DEFAULT 0,
+    low_qty int,
     PRIMARY KEY (product_id, branch_id),
     CONSTRAINT stock_quantities CHECK (qty >= 0 AND reserved >= 0)
   ) WITH (fillfactor = 85);
   CREATE INDEX stock_by_branch ON stock (branch_id);
-  CREATE INDEX stock_running_low ON stock (qty, product_id, branch_id) WHERE qty <= 5`;
+  CREATE INDEX stock_running_low ON stock (low_qty, product_id, branch_id) WHERE low_qty IS NOT NULL;
+
+  CREATE FUNCTION set_low_qty() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    NEW.low_qty = CASE WHEN NEW.qty - NEW.reserved <= 5 THEN NEW.qty - NEW.reserved END;
+    RETURN NEW;
+  END $$;
+  CREATE TRIGGER set_low_qty BEFORE INSERT OR UPDATE ON stock
+    FOR EACH ROW EXECUTE FUNCTION set_low_qty()`;
 
 const OFFERS = `
   CREATE TABLE offers (
@@ -137,22 +147,27 @@ const OFFERS = `
     starts_at date NOT NULL,
     ends_at date NOT NULL,
     members_only boolean NOT NULL,
+    product_active boolean NOT NULL,
+    requires_prescription boolean NOT NULL,
     category text NOT NULL,
     CONSTRAINT offers_dates CHECK (starts_at <= ends_at AND live_from < live_until)
   );
   CREATE INDEX offers_by_product ON offers (product_id, live_until);
-  CREATE INDEX offers_by_start ON offers (live_from);
-  CREATE INDEX offers_by_end ON offers (live_until);
+  CREATE INDEX offers_by_start ON offers (live_from, id);
+  CREATE INDEX offers_by_end ON offers (live_until, live_from);
   CREATE INDEX offers_by_saving ON offers
-    ((offer_price_cents::float8 / list_price_cents), product_id, live_until, live_from, category);
+    ((offer_price_cents::float8 / list_price_cents), product_id, live_until, live_from);
+  CREATE INDEX offers_by_category_saving ON offers
+    (category, (offer_price_cents::float8 / list_price_cents), product_id, live_until, live_from);
   CREATE INDEX offers_by_price ON offers
-    (offer_price_cents, product_id, live_until, live_from, category);
+    (offer_price_cents, product_id, live_until, live_from, category, list_price_cents);
   CREATE INDEX offers_by_list_price ON offers
     (list_price_cents, product_id, live_until, live_from, category) WHERE members_only;
 
   CREATE FUNCTION offer_takes_product_facts() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    SELECT price_cents, category INTO NEW.list_price_cents, NEW.category
+    SELECT price_cents, category, active, requires_prescription
+    INTO NEW.list_price_cents, NEW.category, NEW.product_active, NEW.requires_prescription
     FROM products WHERE id = NEW.product_id FOR SHARE;
     RETURN NEW;
   END $$;
@@ -161,12 +176,14 @@ const OFFERS = `
 
   CREATE FUNCTION product_tells_offers() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    UPDATE offers SET list_price_cents = NEW.price_cents, category = NEW.category
+    UPDATE offers SET list_price_cents = NEW.price_cents, category = NEW.category,
+      product_active = NEW.active, requires_prescription = NEW.requires_prescription
     WHERE product_id = NEW.id;
     RETURN NULL;
   END $$;
   CREATE TRIGGER tells_offers AFTER UPDATE ON products FOR EACH ROW
-    WHEN (OLD.price_cents <> NEW.price_cents OR OLD.category <> NEW.category)
+    WHEN ((OLD.price_cents, OLD.category, OLD.active, OLD.requires_prescription)
+      <> (NEW.price_cents, NEW.category, NEW.active, NEW.requires_prescription))
     EXECUTE FUNCTION product_tells_offers();
 
   CREATE TABLE reward_rules (
@@ -188,6 +205,6 @@ export class Catalogue1799000000002 implements MigrationInterface {
     await runner.query(`
       DROP TABLE reward_rules, offers, stock, postcodes, zones, branches, facets, search_words,
         import_runs, favourites, images, barcodes, products;
-      DROP FUNCTION offer_takes_product_facts, product_tells_offers`);
+      DROP FUNCTION offer_takes_product_facts, product_tells_offers, set_low_qty`);
   }
 }
