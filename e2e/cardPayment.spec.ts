@@ -61,7 +61,7 @@ test('a processor that does not answer ends in one capture, refunded on cancelli
   await app.button('Cancel order').click();
   await expect(app.text("We'll refund MXN 100")).toBeVisible();
   await app.button('Yes, cancel it').click();
-  await expect(app.text('MXN 100 refunded')).toBeVisible();
+  await expect(app.text('MXN 100 refunded')).toBeInViewport();
   expect(await ledger()).toEqual({captures: ONCE, refunds: ONCE});
 });
 

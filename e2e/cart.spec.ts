@@ -3,7 +3,7 @@ import {
   addFromCard,
   cartLine,
   cartLines,
-  dragCartLine,
+  dragHorizontally,
   enterPostcode,
   expectBill,
   expectSavedCart,
@@ -81,7 +81,7 @@ test('a swipe removes a line', async ({app, page, shop}) => {
   const [first, second] = [await shop.product(), await shop.product()];
   const customer = await shop.customer({cart: [line(first, 2), line(second)]});
   await openCart(app, customer);
-  await dragCartLine(app, first, [-240]);
+  await dragHorizontally(cartLine(app, first).getByText(first.name), [-200]);
   await page.mouse.up();
   await expect(cartLines(app)).toHaveCount(1);
   await expectSavedCart(customer, [[second, 1]]);
@@ -94,7 +94,7 @@ test('a reversed swipe neither removes the line nor opens its product', async ({
 }) => {
   const product = await shop.product();
   await openCart(app, await shop.customer({cart: [line(product)]}));
-  await dragCartLine(app, product, [-100, -20]);
+  await dragHorizontally(cartLine(app, product).getByText(product.name), [-100, -20]);
   await page.mouse.up();
   await oneMore(app, product);
   await expectBill(app, {Total: 'MXN 200'});

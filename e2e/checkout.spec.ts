@@ -131,7 +131,7 @@ test('a changed price places nothing until it is accepted', async ({app, shop}) 
     {times: 1},
   );
   await placeOrder(app);
-  await expect(app.text(/It was MXN 200 and is now MXN 240/)).toBeVisible();
+  await expect(app.text('It was MXN 200 and is now MXN 240')).toBeVisible();
   expect(await ordersOf(ana)).toEqual([]);
 
   await app.button('Accept and order MXN 240').click();

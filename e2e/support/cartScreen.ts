@@ -15,14 +15,14 @@ export const oneMore = (app, {name}) => press(app.page, `One more: ${name}`);
 export const oneLess = (app, {name}) => press(app.page, `One less: ${name}`);
 export const remove = (app, {name}) => press(app.page, `Remove ${name}`);
 
-/** Drags a line through the horizontal `offsets`, in pixels, and leaves the pointer down. */
-export const dragCartLine = async (app, product, offsets: number[]) => {
-  const {mouse} = app.page;
-  const {y, width} = await cartLine(app, product).boundingBox();
-  const start = {x: width - 30, y: y + 24};
-  await mouse.move(start.x, start.y);
+/** Drags from the centre of `locator` through `offsets`, in pixels, and leaves the pointer down. */
+export const dragHorizontally = async (locator, offsets: number[]) => {
+  const {mouse} = locator.page();
+  await locator.hover();
+  const {x, y, width, height} = await locator.boundingBox();
   await mouse.down();
-  for (const offset of offsets) await mouse.move(start.x + offset, start.y, {steps: 12});
+  for (const offset of offsets)
+    await mouse.move(x + width / 2 + offset, y + height / 2, {steps: 12});
 };
 
 export const openCart = async (app, customer) => {

@@ -1,10 +1,12 @@
 @font-face {
   font-family: Figtree;
+  font-display: swap;
   src: url('Figtree-Regular.ttf');
 }
 @font-face {
   font-family: Figtree;
   font-weight: 600 700;
+  font-display: swap;
   src: url('Figtree-Bold.ttf');
 }
 * {

@@ -1,6 +1,7 @@
-import {formatMoney, type Language, type ProblemFacts} from '@patli/domain';
+import type {Language, ProblemFacts} from '@patli/domain';
 import {ApiError, type ApiErrorCode} from '../api/http/apiError';
 import {i18n} from './i18n';
+import {createFormat} from './useFormat';
 
 /** Words a blocker or a coupon error in the shopper's language. */
 export const describeProblem = ({
@@ -8,7 +9,10 @@ export const describeProblem = ({
   amountCents = 0,
   qty = 0,
 }: ProblemFacts & {code: ApiErrorCode}): string =>
-  i18n.t(`errors:${code}`, {amount: formatMoney(amountCents, i18n.language as Language), qty});
+  i18n.t(`errors:${code}`, {
+    amount: createFormat(i18n.language as Language).money(amountCents),
+    qty,
+  });
 
 /** Words anything that a call may throw. */
 export const describeError = (error: unknown): string =>

@@ -33,6 +33,7 @@ type Instant = number | string;
 
 /** Zones default to the shop's, never to the phone's. */
 export type Format = {
+  /** A no-break space keeps the currency code on the line of its figure. */
   money: (cents: number) => string;
   time: (instant: Instant, timeZone?: string) => string;
   timeRange: (range: {start: Instant; end: Instant}, timeZone?: string) => string;
@@ -50,7 +51,7 @@ export const createFormat = (language: Language): Format => {
     format(parseISO(date), DATE_STYLES[style][language], {locale: LOCALES[language]});
 
   return {
-    money: cents => formatMoney(cents, language),
+    money: cents => formatMoney(cents, language).replace(' ', '\u00A0'),
     time: formatClockTime,
     timeRange: ({start, end}, timeZone) =>
       `${formatClockTime(start, timeZone)} – ${formatClockTime(end, timeZone)}`,

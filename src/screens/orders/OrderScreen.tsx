@@ -1,6 +1,7 @@
 import Headset from 'lucide-react-native/icons/headset';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useOrder} from '../../features/api/ordersApi';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {useIsSignedIn} from '../../features/session/useUser';
@@ -28,9 +29,18 @@ export const OrderScreen = ({navigation, route}: ScreenProps<'Order'>): ReactNod
   const order = isSignedIn ? query.data : undefined;
   const {isLargeText} = useTheme();
   const title = order && (isLargeText ? order.folio : t('order', {folio: order.folio}));
+
+  // Cancel is at the end of the page, and its outcome and refund are at the top.
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const isCancelled = order?.status === 'cancelled';
+  useEffect(() => {
+    if (isCancelled) scrollView.current?.scrollTo({y: 0, animated: false});
+  }, [isCancelled]);
+
   return (
     <Screen key={orderId} darkTop>
       <ScreenScroll
+        ref={scrollView}
         {...scrollProps}
         refreshControl={usePullToRefresh(() => query.refetch({throwOnError: true}))}>
         <HeroHeader

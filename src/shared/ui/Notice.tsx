@@ -47,7 +47,7 @@ export const Notice = ({
     <View
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: colors[tint]}, style]}>
-      <View style={styles.message}>
+      <View style={[styles.message, action && styles.messageWithAction]}>
         <Icon glyph={icon} color={ink} size={20} />
         <AppText
           color={ink}
@@ -77,11 +77,12 @@ const useStyles = createStyles(({isLargeText}) => ({
   message: {
     minHeight: size.target,
     flexGrow: 1,
-    flexBasis: isLargeText ? '100%' : 0,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingVertical: 10,
   },
+  messageWithAction: {flexBasis: isLargeText ? '100%' : 0},
   text: {flex: 1},
 }));

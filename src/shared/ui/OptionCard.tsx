@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {radius, space} from '../theme/metrics';
+import {useTheme} from '../theme/ThemeProvider';
 import {Captioned} from './Captioned';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
@@ -31,6 +32,7 @@ export const OptionCard = ({
   children,
 }: OptionCardProps): ReactNode => {
   const styles = useStyles();
+  const {isLargeText} = useTheme();
   return (
     <View style={[styles.card, selected && styles.selected, disabled && styles.disabled]}>
       <Touchable
@@ -40,7 +42,7 @@ export const OptionCard = ({
         disabled={disabled}
         onPress={() => onPress()}
         style={styles.row}>
-        {icon && <Icon glyph={icon} color={disabled ? 'quiet' : 'link'} />}
+        {icon && !isLargeText && <Icon glyph={icon} color={disabled ? 'quiet' : 'link'} />}
         <Captioned title={title} caption={caption} color={disabled ? 'secondary' : 'text'} />
         {!disabled && (
           <Icon

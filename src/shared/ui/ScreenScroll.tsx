@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {type ComponentPropsWithoutRef, type ReactNode, useRef} from 'react';
+import {type ComponentPropsWithRef, type ReactNode, useImperativeHandle, useRef} from 'react';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -12,11 +12,13 @@ const ABOVE_KEYBOARD = 120;
 
 /** A screen's scrolling body, with cards 8 points apart. */
 export const ScreenScroll = ({
+  ref,
   contentContainerStyle,
   ...rest
-}: ComponentPropsWithoutRef<typeof KeyboardAwareScrollView>): ReactNode => {
+}: ComponentPropsWithRef<typeof KeyboardAwareScrollView>): ReactNode => {
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const paddingBottom = space.md + useBottomInset();
+  useImperativeHandle(ref, () => scrollView.current!);
   useScrollToTop(scrollView);
   return (
     <KeyboardAwareScrollView

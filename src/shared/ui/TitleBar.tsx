@@ -56,7 +56,11 @@ export const TitleBar = ({
           style={styles.title}>
           {title}
         </AppText>
-        {note ? <AppText color={color ?? 'secondary'}>{note}</AppText> : null}
+        {note ? (
+          <AppText color={color ?? 'secondary'} maxFontSizeMultiplier={1.3}>
+            {note}
+          </AppText>
+        ) : null}
       </View>
       {trailing}
     </View>

@@ -4,78 +4,60 @@ import {View} from 'react-native';
 import {useOpenProduct} from '../../features/api/productsApi';
 import type {CartItem} from '../../features/cart/cartView';
 import {setCartQty} from '../../features/cart/cartActions';
-import {usePrice} from '../../features/catalogue/usePrice';
 import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/Touchable';
-import {Amount, ListAmount} from '../product/Amount';
+import {areProductPropsEqual} from '../product/areProductPropsEqual';
 import {CartStepper} from '../product/CartStepper';
 import {ProductName} from '../product/ProductName';
 import {ProductPicture} from '../product/ProductPicture';
-import {ClubPriceLabel} from '../product/ProductPrice';
 import {LineNotice} from './LineNotice';
+import {LinePrice} from './LinePrice';
 import {SwipeToRemove} from './SwipeToRemove';
 
 export const LINE_PICTURE = 68;
 
 /** Takes the item's fields as props, so that a row renders only when its own line changes. */
 export const CartLineRow = memo((item: CartItem) => {
-  const {product, qty, freeQty, unitPriceCents, listPriceCents} = item;
-  const {t} = useTranslation(['cart', 'catalogue']);
+  const {product, qty} = item;
+  const {t} = useTranslation('catalogue');
   const styles = useStyles();
   const openProduct = useOpenProduct();
-  const price = usePrice(product);
   return (
     <SwipeToRemove onRemove={() => setCartQty(product, 0)}>
       <View testID="cart-line" style={styles.line}>
         <Touchable wide onPress={() => openProduct(product)} style={styles.product}>
           <ProductPicture product={product} size={LINE_PICTURE} style={styles.picture} />
-          <View style={styles.words}>
+          <View style={styles.description}>
             <ProductName product={product} />
-            <ClubPriceLabel price={price} />
-            {freeQty > 0 && (
-              <AppText variant="meta" weight="semibold" color="club">
-                {t('rewards.applied', {count: freeQty})}
-              </AppText>
-            )}
             {product.requiresPrescription && (
               <AppText variant="meta" weight="medium" color="warning">
-                {t('catalogue:prescription')}
+                {t('prescription')}
               </AppText>
             )}
           </View>
         </Touchable>
         <View style={styles.controls}>
-          <View style={styles.amounts}>
-            <Amount cents={qty * unitPriceCents} variant="label" />
-            {unitPriceCents < listPriceCents && <ListAmount cents={qty * listPriceCents} />}
-          </View>
+          <LinePrice item={item} />
           <CartStepper name={product.name} qty={qty} onChange={next => setCartQty(product, next)} />
         </View>
         <LineNotice item={item} />
       </View>
     </SwipeToRemove>
   );
-});
+}, areProductPropsEqual);
 
 const useStyles = createStyles(({isLargeText}) => ({
-  line: {paddingHorizontal: space.gutter, paddingVertical: 10},
+  line: {paddingHorizontal: space.gutter, paddingTop: 10, paddingBottom: space.sm},
   product: {minHeight: 44, flexDirection: 'row', gap: space.gutter},
   // The picture hangs down beside the price, except where large text needs the whole width.
   picture: isLargeText ? {marginBottom: space.sm} : {marginTop: space.sm, marginBottom: -32},
-  words: {flex: 1, paddingBottom: space.xs},
+  description: {flex: 1, paddingBottom: space.xs},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     marginLeft: isLargeText ? 0 : LINE_PICTURE + space.gutter,
-  },
-  amounts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
   },
 }));

@@ -54,7 +54,9 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
 
   return (
     <ScreenFooter>
-      {isBlockerShown && blocker && <Notice stacked tone="error" icon={CircleAlert} {...blocker} />}
+      {isBlockerShown && blocker && (
+        <Notice stacked pinned tone="error" icon={CircleAlert} {...blocker} />
+      )}
       <Button
         label={t('checkout')}
         detail={cart.isComplete ? money(cart.totalCents) : undefined}

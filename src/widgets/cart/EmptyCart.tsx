@@ -14,24 +14,32 @@ export const EmptyCart = (): ReactNode => {
   const {t} = useTranslation('cart');
   const navigation = useNavigation();
   const sync = useSyncQuery();
-  const empty = (
-    <View style={styles.centre}>
-      <EmptyState
-        inline
-        icon={ShoppingBag}
-        hue="blue"
-        title={describeProblem({code: 'cart_empty'})}
-        text={t('empty.text')}
-        action={{label: t('empty.offers'), onPress: () => navigation.navigate('Offers')}}
-      />
+  const emptyState = (
+    <EmptyState
+      inline
+      icon={ShoppingBag}
+      hue="blue"
+      title={describeProblem({code: 'cart_empty'})}
+      text={t('empty.text')}
+      action={{label: t('empty.offers'), onPress: () => navigation.navigate('Offers')}}
+    />
+  );
+  const skeleton = (
+    <View style={styles.fill}>
+      <CartLinesSkeleton />
     </View>
   );
-  if (!sync.isEnabled || sync.isPaused) return empty;
   return (
-    <QueryState inline query={sync} skeleton={<CartLinesSkeleton />}>
-      {() => empty}
-    </QueryState>
+    <View style={[styles.fill, styles.centre]}>
+      {!sync.isEnabled || sync.isPaused ? (
+        emptyState
+      ) : (
+        <QueryState inline query={sync} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
+      )}
+    </View>
   );
 };
 
-const styles = StyleSheet.create({centre: {flexGrow: 1, justifyContent: 'center'}});
+const styles = StyleSheet.create({fill: {flexGrow: 1}, centre: {justifyContent: 'center'}});

@@ -4,12 +4,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useAddresses} from '../../features/api/addressesApi';
 import type {CartView} from '../../features/cart/cartView';
 import {useDestination} from '../../features/destination/useDestination';
 import {addressChosen} from '../../features/redux/destinationSlice';
 import {useAppDispatch} from '../../features/redux/store';
+import {createStyles} from '../../shared/theme/createStyles';
 import {size, space} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
@@ -17,10 +17,12 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {OptionCard} from '../../shared/ui/OptionCard';
 import {TextButton} from '../../shared/ui/TextButton';
 import {BlockerNotice} from './BlockerNotice';
+import {CartSummary} from './CartSummary';
 import {type StepAction, StepPage} from './StepPage';
 
 export const AddressStep = ({cart, next}: {cart: CartView; next: StepAction}): ReactNode => {
   const {t} = useTranslation('checkout');
+  const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const addresses = useAddresses().data ?? [];
@@ -63,15 +65,16 @@ export const AddressStep = ({cart, next}: {cart: CartView; next: StepAction}): R
         ))}
         <Button variant="secondary" {...add} />
       </Card>
+      <CartSummary />
     </StepPage>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({isLargeText}) => ({
   edit: {
     alignSelf: 'flex-start',
-    paddingLeft: size.icon + space.md,
+    paddingLeft: isLargeText ? space.xs : size.icon + space.md,
     marginTop: -space.md,
     marginBottom: -space.sm,
   },
-});
+}));

@@ -70,4 +70,4 @@ export const CardForm = ({amountCents, onToken, onCancel}: CardFormProps): React
   );
 };
 
-const styles = StyleSheet.create({notice: {marginHorizontal: space.md}});
+const styles = StyleSheet.create({notice: {marginHorizontal: space.md, marginBottom: space.sm}});

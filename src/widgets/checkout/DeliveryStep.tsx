@@ -17,6 +17,7 @@ import {Card} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
 import {OptionCard} from '../../shared/ui/OptionCard';
 import {DELIVERY_ICONS} from '../destination/deliveryIcons';
+import {CartSummary} from './CartSummary';
 import {HoldNotice} from './HoldNotice';
 import {SlotSheet} from './SlotSheet';
 import {type StepAction, StepPage} from './StepPage';
@@ -37,6 +38,7 @@ const NationalDelivery = ({next}: DeliveryStepProps): ReactNode => {
           onPress={next.onPress}
         />
       </Card>
+      <CartSummary />
     </StepPage>
   );
 };
@@ -113,6 +115,7 @@ const ExpressDelivery = ({address, next}: DeliveryStepProps): ReactNode => {
           />
         </OptionCard>
       </Card>
+      <CartSummary />
       {isPicking && (
         <SlotSheet address={address} heldId={hold?.slotId} onClose={() => setPicking(false)} />
       )}

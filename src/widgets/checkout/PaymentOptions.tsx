@@ -38,10 +38,7 @@ const CashChange = ({draft, totalCents, wasSent, onChange}: DraftProps): ReactNo
   );
   return (
     <>
-      <View style={styles.choices}>
-        <View style={styles.notes}>{renderChip(null)}</View>
-        <View style={styles.notes}>{suggestBanknotes(totalCents).map(renderChip)}</View>
-      </View>
+      <View style={styles.chips}>{[null, ...suggestBanknotes(totalCents)].map(renderChip)}</View>
       <TextField
         label={t('changeFor')}
         placeholder={t('otherAmount')}
@@ -86,6 +83,5 @@ export const PaymentOptions = ({
 };
 
 const styles = StyleSheet.create({
-  choices: {gap: space.sm},
-  notes: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
 });

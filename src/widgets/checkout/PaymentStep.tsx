@@ -8,6 +8,7 @@ import {paymentEdited} from '../../features/redux/checkoutSlice';
 import {useAppDispatch} from '../../features/redux/store';
 import {Card} from '../../shared/ui/Card';
 import {Notice} from '../../shared/ui/Notice';
+import {CartSummary} from './CartSummary';
 import {PaymentOptions} from './PaymentOptions';
 import {type StepAction, StepPage} from './StepPage';
 
@@ -18,7 +19,7 @@ export const PaymentStep = ({next}: {next: StepAction}): ReactNode => {
   const choice = usePaymentChoice(totalCents);
   const [wasSent, setSent] = useState(false);
 
-  const carryOn = (): void => {
+  const submitStep = (): void => {
     setSent(true);
     if (checkPayment(choice.draft, totalCents).error) return;
     Keyboard.dismiss();
@@ -26,7 +27,7 @@ export const PaymentStep = ({next}: {next: StepAction}): ReactNode => {
   };
 
   return (
-    <StepPage next={{...next, onPress: carryOn}}>
+    <StepPage next={{...next, onPress: submitStep}}>
       <Card attached>
         {totalCents === 0 ? (
           <Notice tone="success" icon={Gift} title={t('payment.noCharge')} />
@@ -39,6 +40,7 @@ export const PaymentStep = ({next}: {next: StepAction}): ReactNode => {
           />
         )}
       </Card>
+      <CartSummary />
     </StepPage>
   );
 };

@@ -25,14 +25,16 @@ export const ReviewNotice = ({cart, seenCents, gap, error}: ReviewNoticeProps): 
   const {money} = useFormat();
   if (cart.blockers.length > 0) return <BlockerNotice cart={cart} />;
 
-  // A refusal that came with a quote shows through the cart, and goes once the cart is mended.
-  const refusal = error && !quoteOf(error) ? describeError(error) : undefined;
-  if (refusal || gap) {
-    const text = isUnanswered(error) ? t('review.unanswered') : undefined;
+  const errorProps = {stacked: true, pinned: true, tone: 'error', icon: CircleAlert} as const;
+  if (isUnanswered(error) && !gap) {
     return (
-      <Notice stacked pinned tone="error" icon={CircleAlert} title={refusal} text={text} {...gap} />
+      <Notice {...errorProps} title={t('review.unansweredTitle')} text={t('review.unanswered')} />
     );
   }
+  // An error that carries a quote is shown through `cart`, and clears once the cart is fixed.
+  const errorText = error && !quoteOf(error) ? describeError(error) : undefined;
+  if (errorText || gap) return <Notice {...errorProps} title={errorText} {...gap} />;
+
   if (cart.totalCents === seenCents) return null;
   return (
     <Notice

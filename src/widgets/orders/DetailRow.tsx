@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {createStyles} from '../../shared/theme/createStyles';
 import {space} from '../../shared/theme/metrics';
 import type {Hue} from '../../shared/theme/palette';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Captioned} from '../../shared/ui/Captioned';
 import {IconBadge} from '../../shared/ui/IconBadge';
 import {type Action, TextButton} from '../../shared/ui/TextButton';
@@ -13,16 +14,18 @@ type DetailRowProps = {
   hue: Hue;
   title: string;
   caption?: string;
+  selectable?: boolean;
   action?: Action;
 };
 
-export const DetailRow = ({icon, hue, action, ...words}: DetailRowProps): ReactNode => {
+export const DetailRow = ({icon, hue, action, ...text}: DetailRowProps): ReactNode => {
   const styles = useStyles();
+  const {isLargeText} = useTheme();
   return (
     <View style={styles.detail}>
       <View style={styles.row}>
-        <IconBadge glyph={icon} hue={hue} size={40} />
-        <Captioned {...words} />
+        {!isLargeText && <IconBadge glyph={icon} hue={hue} size={40} />}
+        <Captioned {...text} />
       </View>
       {action && <TextButton {...action} />}
     </View>

@@ -15,10 +15,7 @@ import {Badge} from '../../shared/ui/Badge';
 import {Card} from '../../shared/ui/Card';
 import {Icon} from '../../shared/ui/Icon';
 import {Touchable} from '../../shared/ui/Touchable';
-import {ProductPicture} from '../product/ProductPicture';
-
-const PICTURE_SIZE = 48;
-const MAX_PICTURE_COUNT = 3;
+import {LineThumbnails} from './LineThumbnails';
 
 export const OrderCard = memo(({order}: {order: Order}) => {
   const {t} = useTranslation(['orders', 'common']);
@@ -28,7 +25,6 @@ export const OrderCard = memo(({order}: {order: Order}) => {
   const {status, headline} = useOrderHeadline(order);
   const {icon, tone} = statusLook(order);
   const {lines} = order;
-  const shown = lines.length > MAX_PICTURE_COUNT ? lines.slice(0, MAX_PICTURE_COUNT - 1) : lines;
   return (
     <Touchable
       wide
@@ -45,18 +41,7 @@ export const OrderCard = memo(({order}: {order: Order}) => {
           <Badge label={status} tone={tone} icon={icon} />
         </View>
         <View style={styles.row}>
-          <View style={[styles.lead, styles.pictures]}>
-            {shown.map(line => (
-              <ProductPicture key={line.productId} product={line} size={PICTURE_SIZE} />
-            ))}
-            {shown !== lines && (
-              <View aria-hidden style={styles.more}>
-                <AppText weight="semibold" color="secondary" maxFontSizeMultiplier={1.3}>
-                  +{lines.length - shown.length}
-                </AppText>
-              </View>
-            )}
-          </View>
+          <LineThumbnails lines={lines} style={styles.lead} />
           <View style={styles.total}>
             <AppText variant="label" weight="bold">
               {money(order.totalCents)}
@@ -75,7 +60,7 @@ export const OrderCard = memo(({order}: {order: Order}) => {
   );
 });
 
-const useStyles = createStyles(({colors, isLargeText}) => ({
+const useStyles = createStyles(({isLargeText}) => ({
   container: {marginTop: space.sm},
   row: {
     flexDirection: 'row',
@@ -84,13 +69,5 @@ const useStyles = createStyles(({colors, isLargeText}) => ({
     gap: space.sm,
   },
   lead: {flexGrow: 1, flexBasis: isLargeText ? '100%' : 0},
-  pictures: {flexDirection: 'row', gap: 6},
-  more: {
-    width: PICTURE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 14,
-    backgroundColor: colors.field,
-  },
   total: isLargeText ? {flex: 1} : {alignItems: 'flex-end'},
 }));

@@ -4,7 +4,9 @@ import {useNavigation} from '@react-navigation/native';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {capitalise, useFormat} from '../../features/localisation/useFormat';
+import {space} from '../../shared/theme/metrics';
 import {Card, Divider} from '../../shared/ui/Card';
 import {Touchable} from '../../shared/ui/Touchable';
 import {TotalsRows} from '../cart/TotalsRows';
@@ -41,6 +43,7 @@ export const OrderDetails = ({order}: {order: Order}): ReactNode => {
           <>
             <Divider />
             <DetailRow
+              selectable
               icon={PackageSearch}
               hue="indigo"
               title={tracking.number}
@@ -50,14 +53,16 @@ export const OrderDetails = ({order}: {order: Order}): ReactNode => {
         )}
       </Card>
       <Card>
-        {lines.map(line => (
-          <Touchable
-            key={line.productId}
-            wide
-            onPress={() => navigation.navigate('Product', {productId: line.productId})}>
-            <OrderLineRow line={line} />
-          </Touchable>
-        ))}
+        <View style={styles.lines}>
+          {lines.map(line => (
+            <Touchable
+              key={line.productId}
+              wide
+              onPress={() => navigation.navigate('Product', {productId: line.productId})}>
+              <OrderLineRow line={line} />
+            </Touchable>
+          ))}
+        </View>
         {isOpenStatus(status) && lines.some(line => line.requiresPrescription) && (
           <PrescriptionNotice />
         )}
@@ -78,3 +83,5 @@ export const OrderDetails = ({order}: {order: Order}): ReactNode => {
     </>
   );
 };
+
+const styles = StyleSheet.create({lines: {gap: space.sm}});

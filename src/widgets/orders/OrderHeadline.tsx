@@ -1,4 +1,4 @@
-import {formatStreetLine} from '@patli/domain';
+import {formatStreetLine, isOpenStatus} from '@patli/domain';
 import type {Order} from '@patli/domain/api';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -12,18 +12,23 @@ import {AppText} from '../../shared/ui/AppText';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
 
+const PRIMARY_TEXT = {variant: 'title'} as const;
+const SECONDARY_TEXT = {weight: 'medium'} as const;
+
 export const OrderHeadline = ({order}: {order: Order}): ReactNode => {
   const styles = useStyles();
   const {status, headline} = useOrderHeadline(order);
   const {icon, tone} = statusLook(order);
+  // An open order leads with its arrival time, and a closed one with its outcome.
+  const isOpen = isOpenStatus(order.status);
   useAnnouncement(`${status}, ${headline}`);
   return (
     <HeroPanel style={styles.panel}>
       <View accessible style={styles.words}>
-        <AppText testID="order-status" weight="medium" color="onFill">
+        <AppText testID="order-status" {...(isOpen ? SECONDARY_TEXT : PRIMARY_TEXT)} color="onFill">
           {status}
         </AppText>
-        <AppText variant="title" color="onFill">
+        <AppText {...(isOpen ? PRIMARY_TEXT : SECONDARY_TEXT)} color="onFill">
           {headline}
         </AppText>
         {order.addressSnapshot && (

@@ -9,26 +9,34 @@ import {space} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {ProductPicture} from '../product/ProductPicture';
 
-export const OrderLineRow = ({line}: {line: OrderLine}): ReactNode => {
+export const OrderLineRow = ({line}: {line: Omit<OrderLine, 'orderId'>}): ReactNode => {
   const {t} = useTranslation(['orders', 'common']);
   const {money} = useFormat();
   const styles = useStyles();
-  const facts = [
-    t('common:items', {count: line.qty}),
-    line.freeQty > 0 && t('free', {count: line.freeQty}),
-    line.requiresPrescription && t('prescription'),
-  ];
+  const {qty, freeQty, presentation} = line;
   return (
     <View style={styles.row}>
       <ProductPicture product={line} size={48} />
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={styles.description}>
           <AppText weight="semibold">{bindUnits(line.name)}</AppText>
           <AppText variant="meta" color="secondary">
-            {`${bindUnits(line.presentation)}\n${facts.filter(Boolean).join(' · ')}`.trim()}
+            {presentation ? `${qty} × ${bindUnits(presentation)}` : t('common:items', {count: qty})}
           </AppText>
+          {line.requiresPrescription && (
+            <AppText variant="meta" weight="medium" color="warning">
+              {t('prescription')}
+            </AppText>
+          )}
         </View>
-        <AppText weight="medium">{money(line.qty * line.unitPriceCents)}</AppText>
+        <View style={styles.amount}>
+          <AppText weight="medium">{money(qty * line.unitPriceCents)}</AppText>
+          {freeQty > 0 && (
+            <AppText variant="meta" weight="semibold" color="club">
+              {t('free', {count: freeQty})}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -44,5 +52,6 @@ const useStyles = createStyles(({isLargeText}) => ({
   body: isLargeText
     ? {flex: 1}
     : {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gutter},
-  words: isLargeText ? {} : {flex: 1},
+  description: isLargeText ? {} : {flex: 1},
+  amount: {alignItems: isLargeText ? 'flex-start' : 'flex-end'},
 }));

@@ -94,6 +94,6 @@ const useStyles = createStyles(({colors}) => ({
     columnGap: space.sm,
     paddingTop: 1,
   },
-  spaced: {paddingBottom: space.lg},
+  spaced: {paddingBottom: space.md},
   label: {flexGrow: 1, maxWidth: '100%'},
 }));

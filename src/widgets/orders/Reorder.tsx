@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {bindUnits} from '../../features/catalogue/productWords';
 import {describeError, describeProblem} from '../../features/localisation/describeError';
 import {useFormat} from '../../features/localisation/useFormat';
 import {openTab} from '../../features/navigation/navigationRef';
@@ -48,11 +49,12 @@ export const Reorder = ({order}: {order: Order}): ReactNode => {
         title={t('title')}
         onClose={reset}
         footer={<Button label={t('viewCart')} onPress={viewCart} />}>
+        <AppText color="secondary">{t('text')}</AppText>
         {changes.map(({line, shortage, newPriceCents}) => (
           <View key={line.productId} style={styles.change}>
             <ProductPicture product={line} size={48} />
             <View style={styles.words}>
-              <AppText weight="semibold">{line.name}</AppText>
+              <AppText weight="semibold">{bindUnits(line.name)}</AppText>
               {shortage && (
                 <AppText variant="meta" color="error">
                   {describeProblem(shortage)}

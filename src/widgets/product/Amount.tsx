@@ -8,7 +8,8 @@ type AmountProps = {cents: number; variant: 'display' | 'heading' | 'label' | 'b
 
 /** A price in bold. A currency code is set small, so that the figure leads. */
 export const Amount = ({cents, variant}: AmountProps): ReactNode => {
-  const text = useFormat().money(cents);
+  // In a narrow column, a line break after the code is better than one inside the figure.
+  const text = useFormat().money(cents).replace('\u00A0', ' ');
   const figureAt = text.indexOf(' ') + 1;
   return (
     <AppText variant={variant} weight="bold">

@@ -19,3 +19,7 @@ test("near days are named from the server's clock", () => {
   expect(es.day('2027-01-07T05:59:00.000Z', 'short')).toBe('ayer');
   expect(es.day('2027-01-09T18:00:00.000Z', 'tab')).toBe('sáb 9');
 });
+
+test('an amount cannot wrap between its currency code and its figure', () => {
+  expect(createFormat('en').money(1080_00)).toBe('MXN\u00A01,080');
+});
