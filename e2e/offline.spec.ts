@@ -2,13 +2,14 @@ import {press} from './support/accountForms.ts';
 import {addFromCard, card, cards, cartLine, expectSavedCart} from './support/cartScreen.ts';
 import {expectProductPage, search} from './support/finding.ts';
 import {expect, line, test} from './support/fixtures.ts';
+import {stubResponse} from './support/network.ts';
 
-const CACHE = 'patli.queries';
+const CACHE_KEY = 'patli.queries';
 
 const expectCached = (page, text) =>
   expect
     .poll(() =>
-      page.evaluate(([key, part]) => localStorage.getItem(key)?.includes(part), [CACHE, text]),
+      page.evaluate(([key, part]) => localStorage.getItem(key)?.includes(part), [CACHE_KEY, text]),
     )
     .toBe(true);
 
@@ -77,27 +78,55 @@ test('checkout says it is offline', async ({app, shop}) => {
   await expect(app.text("You're offline")).toHaveCount(2);
 });
 
-test('a damaged cache never costs the cart', async ({app, page, shop}) => {
+/** Adds a new product to a guest's cart, then relaunches the app with `corrupt(cache)`. */
+const fillCartAndCorruptCache = async (app, shop, corrupt) => {
   const product = await shop.product();
   await app.open();
   await search(app, product.name);
   await addFromCard(app, product);
-  await expectCached(page, product.id);
-  await app.goOffline();
-  const whole = await page.evaluate(key => localStorage.getItem(key), CACHE);
+  await expectCached(app.page, product.id);
 
-  for (const damaged of [
-    whole.slice(0, whole.length / 2),
-    'null',
-    whole.replace('"queries":[', '"queries":[7,null,'),
-    whole.replaceAll('"items":', '"itemz":'),
-  ]) {
-    await page.addInitScript(([key, text]) => localStorage.setItem(key, text), [CACHE, damaged]);
-    await app.restart();
+  // The running app would overwrite the cache, so it is edited from a blank page.
+  const appUrl = app.page.url();
+  const blankUrl = new URL('blank', appUrl).href;
+  await stubResponse(app.page, blankUrl, {contentType: 'text/html'});
+  await app.page.goto(blankUrl);
+  const cache = await app.page.evaluate(key => localStorage.getItem(key), CACHE_KEY);
+  await app.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [CACHE_KEY, corrupt(cache)],
+  );
+  await app.page.goto(appUrl);
+  return product;
+};
+
+for (const [corruption, corrupt] of Object.entries({
+  truncated: cache => cache.slice(0, cache.length / 2),
+  null: () => 'null',
+  'holding invalid entries': cache => cache.replace('"queries":[', '"queries":[7,null,'),
+})) {
+  test(`a cache that is ${corruption} is discarded, and the cart is kept`, async ({app, shop}) => {
+    const product = await fillCartAndCorruptCache(app, shop, corrupt);
+    await expect(card(app, {name: 'Paracetamol 500 mg'})).toBeVisible();
     await app.tab('Cart').click();
     await expect(cartLine(app, product)).toBeVisible();
-  }
-  await app.goOnline();
-  await app.tab('Home').click();
-  await expect(page.getByTestId('offers-carousel')).toContainText('Paracetamol 500 mg');
+  });
+}
+
+test('a cache that crashes a screen is gone by the next launch, and the cart is kept', async ({
+  app,
+  page,
+  shop,
+  consoleProblems,
+}) => {
+  const product = await fillCartAndCorruptCache(app, shop, cache =>
+    cache.replaceAll('"items":', '"renamed":'),
+  );
+  await expect(app.button('Back to Home')).toBeVisible();
+  await expect.poll(() => page.evaluate(key => localStorage.getItem(key), CACHE_KEY)).toBeNull();
+  expect(consoleProblems.splice(0)).toContainEqual(expect.stringContaining('Crash report'));
+
+  await app.restart();
+  await app.tab('Cart').click();
+  await expect(cartLine(app, product)).toBeVisible();
 });

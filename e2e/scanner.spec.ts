@@ -1,4 +1,4 @@
-import {fill, press} from './support/accountForms.ts';
+import {press} from './support/accountForms.ts';
 import {denyCamera, isCameraOn, removeCamera, showBarcode} from './support/barcodeCamera.ts';
 import {
   breakRequests,
@@ -9,20 +9,11 @@ import {
 } from './support/finding.ts';
 import {expect, test} from './support/fixtures.ts';
 import {watchLinks} from './support/phoneLinks.ts';
+import {BARCODE_URL, openScanner, submitBarcode} from './support/scannerScreen.ts';
 
 const PARACETAMOL = {name: 'Paracetamol 500 mg'};
 const PRINTED = '7501000000012';
 const UNKNOWN = '4006381333931';
-
-const openScanner = async app => {
-  await app.open();
-  await press(app.page, 'Scan a barcode');
-};
-
-const typeCode = async (page, code) => {
-  await fill(page, {'Or type the barcode': code});
-  await press(page, 'Look up');
-};
 
 const expectCamera = (page, isOn) => expect.poll(() => isCameraOn(page)).toBe(isOn);
 
@@ -39,7 +30,7 @@ test('acceptance 2: a barcode opens its product, from the camera and typed', asy
   page,
 }) => {
   await openScanner(app);
-  await typeCode(page, '7501000000017');
+  await submitBarcode(page, '7501000000017');
   await expectProductPage(app, PARACETAMOL);
   await press(page, 'Back');
   await expect(app.heading('Scan a barcode')).toBeVisible();
@@ -59,7 +50,7 @@ test('acceptance 3: an unknown barcode says so and offers search, from the camer
   await press(page, 'Scan again');
   await expectCamera(page, true);
 
-  await typeCode(page, '7509999999999');
+  await submitBarcode(page, '7509999999999');
   await expect(app.heading('Product not in catalogue')).toBeVisible();
   await press(page, 'Search by name');
   await expect(searchBox(app)).toBeFocused();
@@ -68,7 +59,7 @@ test('acceptance 3: an unknown barcode says so and offers search, from the camer
 test('thirty reads of one code make one lookup', async ({app, page}) => {
   await page.clock.install();
   const lookups = watchRequests(app, '/products/barcode/');
-  const release = await holdRequests(app, '**/barcode/**');
+  const release = await holdRequests(app, BARCODE_URL);
   await openScanner(app);
   await showBarcode(page, PRINTED);
   await expect(app.text('Looking it up')).toBeVisible();
@@ -108,7 +99,7 @@ test('the camera and the torch are on only while the scanner is seen', async ({a
   await setVisibility(page, 'visible');
   await expectCamera(page, true);
 
-  await typeCode(page, PRINTED);
+  await submitBarcode(page, PRINTED);
   await expectProductPage(app, PARACETAMOL);
   await expectCamera(page, false);
   await expect(page.getByTestId('camera')).toHaveAttribute('data-torch', 'false');
@@ -137,11 +128,11 @@ test('without a camera a code is typed, as it is printed', async ({app, page}) =
   await removeCamera(page);
   await openScanner(app);
   await expect(app.heading('No camera found')).toBeVisible();
-  await typeCode(page, '75010');
+  await submitBarcode(page, '75010');
   await expect(app.text('Enter the 8 to 14 digits')).toBeVisible();
 
-  await breakRequests(app, '**/barcode/**');
-  await typeCode(page, '7 501000 000017');
+  await breakRequests(app, BARCODE_URL);
+  await submitBarcode(page, '7 501000 000017');
   await expect(app.text('Something went wrong on our side')).toBeVisible();
   await page.unrouteAll();
   await press(page, 'Retry');
@@ -155,7 +146,7 @@ test('offline it says so, and resumes by itself', async ({app, page}) => {
   await app.goOffline();
   await expect(app.heading("You're offline")).toBeVisible();
   await expectCamera(page, false);
-  await typeCode(page, UNKNOWN);
+  await submitBarcode(page, UNKNOWN);
   await showBarcode(page, PRINTED);
   await app.goOnline();
   await expectProductPage(app, PARACETAMOL);

@@ -13,13 +13,11 @@ export class CrashBoundary extends Component<CrashBoundaryProps, {hasCrashed: bo
 
   componentDidCatch(error: Error): void {
     this.props.onCrash(error);
+    // A cached response may have caused the crash, and would cause it again on every launch.
+    forgetQueries().catch(this.props.onCrash);
   }
 
-  // A saved reply may be what broke the screen, and would break it again.
-  restart = async (): Promise<void> => {
-    await Promise.allSettled([forgetQueries()]);
-    this.setState({hasCrashed: false});
-  };
+  restart = (): void => this.setState({hasCrashed: false});
 
   render(): ReactNode {
     return this.state.hasCrashed ? <CrashScreen onRestart={this.restart} /> : this.props.children;

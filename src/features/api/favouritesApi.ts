@@ -1,4 +1,4 @@
-import type {FavouriteIds} from '@patli/domain/api';
+import type {FavouriteIds, Page, Product} from '@patli/domain/api';
 import {useEffect, useMemo} from 'react';
 import {favouritesSeen} from '../redux/favouritesSlice';
 import {useAppDispatch, useAppSelector} from '../redux/store';
@@ -13,6 +13,9 @@ export const FAVOURITE_IDS_KEY = [...FAVOURITES_KEY, 'ids'];
 
 export const fetchFavouriteIds = (signal: AbortSignal): Promise<FavouriteIds> =>
   api.get('/favourites/ids', {signal});
+
+export const fetchFavouritesPage = (page: number, signal: AbortSignal): Promise<Page<Product>> =>
+  api.get('/favourites', {params: {page}, signal});
 
 export const saveFavourite = (productId: string, isFavourite: boolean): Promise<void> =>
   isFavourite ? api.put(`/favourites/${productId}`) : api.delete(`/favourites/${productId}`);

@@ -1,13 +1,18 @@
 import {useQuery} from '@tanstack/react-query';
 import {FAVOURITE_IDS_KEY} from '../api/favouritesApi';
 import {useIsSignedIn} from '../session/useUser';
+import {cacheFavouriteProducts} from './cacheFavouriteProducts';
 import {loadHearts} from './hearts';
 
-/** Keeps the phone's hearts in step with the account's. Mounted once, above the screens. */
+/** Synchronises the stored favourites with the account's. Mounted once, above the screens. */
 export const useFavouritesSync = (): void => {
   useQuery({
     queryKey: FAVOURITE_IDS_KEY,
-    queryFn: ({signal}) => loadHearts(signal),
+    queryFn: async ({signal}) => {
+      const productIds = await loadHearts(signal);
+      await cacheFavouriteProducts(signal);
+      return productIds;
+    },
     enabled: useIsSignedIn(),
   });
 };

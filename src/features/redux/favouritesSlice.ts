@@ -9,13 +9,13 @@ type FavouritesState = {
   products: Record<string, Product>;
 };
 
-const MOST_COPIES = 100;
+export const MAX_CACHED_FAVOURITES = 100;
 
 const initialState: FavouritesState = {ids: [], products: {}};
 
 const keepCopies = (state: FavouritesState, products: readonly Product[]): void => {
   for (const product of products) state.products[product.id] = withoutStock(product);
-  const kept = new Set(state.ids.slice(0, MOST_COPIES));
+  const kept = new Set(state.ids.slice(0, MAX_CACHED_FAVOURITES));
   for (const id of Object.keys(state.products)) if (!kept.has(id)) delete state.products[id];
 };
 

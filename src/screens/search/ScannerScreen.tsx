@@ -35,10 +35,9 @@ export const ScannerScreen = (): ReactNode => {
     isOnline && !lookup.error && (hasCamera || camera.state === 'asking' || lookup.isPending);
   const isFilming = hasCamera && isClear && isSeen;
 
+  // A lookup error blocks scanning, so it must not outlast the connection state that caused it.
   const {reset} = lookup;
-  useEffect(() => {
-    if (!isOnline) reset();
-  }, [isOnline, reset]);
+  useEffect(() => reset(), [isOnline, reset]);
 
   const torch = hasCamera && isClear && (
     <IconButton
