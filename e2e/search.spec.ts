@@ -11,9 +11,9 @@ import {
 } from './support/finding.ts';
 import {expect, test} from './support/fixtures.ts';
 
-test('what people type puts the right product first', async ({app}) => {
+test('each query puts the expected product first', async ({app}) => {
   await app.open();
-  for (const [typed, first] of [
+  for (const [query, expectedText] of [
     ['acido folico', /Ácido fólico/],
     ['panales', /Pañales/],
     ['parac', /Paracetamol/],
@@ -21,12 +21,17 @@ test('what people type puts the right product first', async ({app}) => {
     ['7501000000017', /Paracetamol 500\smg/],
     [`loratadina % & ' : (`, /Loratadina/i],
     ['fiebre', /Paracetamol|Ibuprofeno|Metamizol/],
-    ['IBUPROFENO 400mg', /Ibuprofeno 400\smg/],
+    ['loratadina 20 tabletas', /LORATADINA 10MG C\/20 TAB/],
   ]) {
-    await search(app, typed);
-    await expect(cards(app).first()).toContainText(first);
+    await search(app, query);
+    await expect(cards(app).first()).toContainText(expectedText);
   }
-  await expect(cards(app).filter({hasText: '600 mg'})).toHaveCount(0);
+});
+
+test('a query with a strength finds only that strength', async ({app}) => {
+  await app.open();
+  await search(app, 'IBUPROFENO 400mg');
+  await expect(cards(app)).toHaveText([/^Ibuprofeno 400\smg/, /^Ibuvela 400\smg/]);
 });
 
 test('a corrected word is pointed out, and only then', async ({app}) => {

@@ -1,21 +1,35 @@
 import {splitWords, wordForms} from '@patli/domain';
 import type {Product} from '@patli/domain/api';
+import {capitalise} from '../localisation/useFormat';
 
-type Described = Pick<Product, 'name' | 'strength' | 'form' | 'presentation'>;
+type ProductText = Pick<
+  Product,
+  'name' | 'activeIngredient' | 'strength' | 'form' | 'presentation'
+>;
 
-const mentions = (text: string, fact: string): boolean => {
+const containsPhrase = (text: string, phrase: string): boolean => {
   const words = new Set(splitWords(text).flatMap(wordForms));
-  return splitWords(fact).every(word => words.has(word));
+  return splitWords(phrase).every(word => words.has(word));
 };
 
-/** The presentation, led by the strength and the form unless the shopper can already read them. */
-export const productDetail = (
-  {name, strength, form, presentation}: Described,
-  isNameWhole: boolean,
+/**
+ * Returns `presentation`, preceded by whichever of `activeIngredient`, `strength` and `form` the
+ * visible text omits. A truncated `name` does not count as showing `strength` or `form`.
+ */
+export const formatProductDetail = (
+  {name, activeIngredient, strength, form, presentation}: ProductText,
+  {isNameTruncated = false} = {},
 ): string => {
-  const shown = isNameWhole ? [name, presentation] : [presentation];
-  const unsaid = [strength, form].filter(fact => fact && !shown.some(text => mentions(text, fact)));
-  return [...unsaid, presentation].filter(Boolean).join(' · ');
+  const visibleTexts = isNameTruncated ? [presentation] : [name, presentation];
+  const isOmitted = (value: string | null, texts: string[]): boolean =>
+    Boolean(value && !texts.some(text => containsPhrase(text, value)));
+  const parts = [
+    isOmitted(activeIngredient, [name]) && activeIngredient,
+    isOmitted(strength, visibleTexts) && strength,
+    isOmitted(form, visibleTexts) && form,
+    presentation,
+  ];
+  return parts.flatMap(part => (part ? capitalise(part) : [])).join('\u00A0· ');
 };
 
 /** Keeps "500 mg" on one line. */

@@ -1,7 +1,7 @@
 import type {Product} from '@patli/domain/api';
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useCallback, useEffect, useRef} from 'react';
-import {type ScrollViewProps, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef} from 'react';
+import {type ScrollViewProps, StyleSheet, View} from 'react-native';
 import type {ProductList} from '../../features/api/productPages';
 import {space} from '../../shared/theme/metrics';
 import {Shimmer} from '../../shared/ui/Skeleton';
@@ -20,27 +20,35 @@ type ProductGridProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'
   empty: ReactNode;
 };
 
-const keyOf = (product: Product): string => product.id;
+const getRowKey = (row: Product[]): string => row.map(({id}) => id).join();
 
-// FlashList would otherwise follow the first visible card when the order changes.
-const STAY_PUT = {disabled: true};
+// FlashList would otherwise anchor the scroll position to the first visible row after a sort.
+const NO_SCROLL_ANCHORING = {disabled: true};
 
-const cellStyle = (index: number, columns: number): ViewStyle[] => [
-  styles.cell,
-  {
-    paddingLeft: index % columns === 0 ? space.gutter : CARD.gap / 2,
-    paddingRight: index % columns === columns - 1 ? space.gutter : CARD.gap / 2,
-  },
-];
+const SKELETON_ROW_COUNT = 3;
 
-const GridSkeleton = ({columns}: {columns: number}): ReactNode => (
-  <Shimmer style={styles.skeleton}>
-    {Array.from({length: columns * 3}, (_, index) => (
-      <View key={index} style={{width: `${100 / columns}%`}}>
-        <View style={cellStyle(index, columns)}>
-          <ProductCardSkeleton />
-        </View>
+// FlashList's own `numColumns` layout overlaps two rows when a recycled first card gets shorter.
+const splitIntoRows = (products: Product[], columnCount: number): Product[][] =>
+  Array.from({length: Math.ceil(products.length / columnCount)}, (_, index) =>
+    products.slice(index * columnCount, (index + 1) * columnCount),
+  );
+
+type GridRowProps = {columnCount: number; renderCell: (columnIndex: number) => ReactNode};
+
+const GridRow = ({columnCount, renderCell}: GridRowProps): ReactNode => (
+  <View style={styles.row}>
+    {Array.from({length: columnCount}, (_, columnIndex) => (
+      <View key={columnIndex} style={styles.cell}>
+        {renderCell(columnIndex)}
       </View>
+    ))}
+  </View>
+);
+
+const GridSkeleton = ({columnCount}: {columnCount: number}): ReactNode => (
+  <Shimmer>
+    {Array.from({length: SKELETON_ROW_COUNT}, (_, index) => (
+      <GridRow key={index} columnCount={columnCount} renderCell={() => <ProductCardSkeleton />} />
     ))}
   </Shimmer>
 );
@@ -50,17 +58,19 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
   const {id, products, query, refresh} = list;
   const {error, isFetching, refetch} = query;
   const {columns} = useCardLayout();
-  const grid = useRef<FlashListRef<Product>>(null);
+  const grid = useRef<FlashListRef<Product[]>>(null);
 
   useEffect(() => {
     grid.current?.scrollToOffset({offset: 0, animated: false});
   }, [id]);
 
-  const renderCard = useCallback<ListRenderItem<Product>>(
-    ({item, index}) => (
-      <View style={cellStyle(index, columns)}>
-        <ProductCard product={item} />
-      </View>
+  const rows = useMemo(() => products && splitIntoRows(products, columns), [products, columns]);
+  const renderRow = useCallback<ListRenderItem<Product[]>>(
+    ({item: row}) => (
+      <GridRow
+        columnCount={columns}
+        renderCell={index => row[index] && <ProductCard product={row[index]} />}
+      />
     ),
     [columns],
   );
@@ -70,11 +80,10 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
       {...scroll}
       ref={grid}
       testID="product-grid"
-      data={products}
-      numColumns={columns}
-      keyExtractor={keyOf}
-      renderItem={renderCard}
-      maintainVisibleContentPosition={STAY_PUT}
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
@@ -87,7 +96,7 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
         <QueryState
           inline
           query={{data: products, error, isFetching, refetch}}
-          skeleton={<GridSkeleton columns={columns} />}>
+          skeleton={<GridSkeleton columnCount={columns} />}>
           {() => empty}
         </QueryState>
       }
@@ -96,6 +105,11 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
 };
 
 const styles = StyleSheet.create({
-  cell: {flexGrow: 1, paddingBottom: CARD.gap},
-  skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
+  row: {
+    flexDirection: 'row',
+    gap: CARD.gap,
+    paddingHorizontal: space.gutter,
+    paddingBottom: CARD.gap,
+  },
+  cell: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import type {Product} from '@patli/domain/api';
 import {memo} from 'react';
-import {bindUnits, productDetail} from '../../features/catalogue/productWords';
+import {bindUnits, formatProductDetail} from '../../features/catalogue/productWords';
 import {AppText} from '../../shared/ui/AppText';
 
 type ProductNameProps = {
@@ -9,19 +9,19 @@ type ProductNameProps = {
   variant?: 'item' | 'body';
 };
 
-const LONGEST_WHOLE_NAME = 48;
-const SHORTENED_LINES = 3;
+const MAX_FULL_NAME_LENGTH = 48;
+const TRUNCATED_LINE_COUNT = 3;
 
 /** A product's name over its presentation, for a list. Strength and form always show. */
 export const ProductName = memo(({product, variant = 'item'}: ProductNameProps) => {
-  const isWhole = variant === 'item' || product.name.length <= LONGEST_WHOLE_NAME;
-  const detail = productDetail(product, isWhole);
+  const isNameTruncated = variant === 'body' && product.name.length > MAX_FULL_NAME_LENGTH;
+  const detail = formatProductDetail(product, {isNameTruncated});
   return (
     <>
       <AppText
         variant={variant}
         weight="semibold"
-        numberOfLines={isWhole ? undefined : SHORTENED_LINES}>
+        numberOfLines={isNameTruncated ? TRUNCATED_LINE_COUNT : undefined}>
         {bindUnits(product.name)}
       </AppText>
       {detail ? (

@@ -4,7 +4,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {bindUnits, productDetail} from '../../features/catalogue/productWords';
+import {bindUnits, formatProductDetail} from '../../features/catalogue/productWords';
 import {usePrice} from '../../features/catalogue/usePrice';
 import {useSaleProblem} from '../../features/catalogue/useSaleProblem';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -43,7 +43,7 @@ export const ProductSummary = ({product}: {product: Product}): ReactNode => {
   const {brand, name, requiresPrescription} = product;
   const isMedicine = product.category === 'medicine' || requiresPrescription;
   const facts = [
-    bindUnits(productDetail(product, true)),
+    bindUnits(formatProductDetail(product)),
     isMedicine && !requiresPrescription && t('overTheCounter'),
   ];
 
