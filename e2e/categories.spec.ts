@@ -9,7 +9,22 @@ const expectListed = async (app, shop, query) => {
   await expect(cards(app).first()).toContainText(items[0].name);
 };
 
-test('a tile opens its category, which sorts and narrows by brand', async ({app, page, shop}) => {
+test("Home's tiles open their categories", async ({app, page, shop}) => {
+  await app.open();
+  for (const [name, category] of [
+    ['Medicines', 'medicine'],
+    ['Natural', 'natural'],
+    ['Skin care', 'skincare'],
+    ['Vitamins', 'vitamin'],
+    ['Baby', 'baby'],
+  ]) {
+    await press(page, name);
+    await expectListed(app, shop, {category});
+    await press(page, 'Back');
+  }
+});
+
+test('a category sorts and narrows by brand', async ({app, page, shop}) => {
   await app.open();
   await press(page, 'Baby');
   await expectListed(app, shop, {category: 'baby'});

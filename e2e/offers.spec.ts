@@ -1,6 +1,8 @@
 import {offerWindow, weekOf} from '@patli/domain';
 import {press} from './support/accountForms.ts';
-import {addFromCard, card, cards, expectBill, openCart} from './support/cartScreen.ts';
+import {addFromCard, card, cards, cartLine, expectBill, openCart} from './support/cartScreen.ts';
+import {expectStatus, placeOrder, toReview} from './support/checkoutScreen.ts';
+import {search} from './support/finding.ts';
 import {expect, line, test} from './support/fixtures.ts';
 
 // Each test that counts offers takes a week of its own, in which the sample shop has none.
@@ -54,6 +56,54 @@ test('the week shows its dates, and filters and sorts its offers', async ({app, 
   await addFromCard(app, best);
   await app.tab('Cart').click();
   await expectBill(app, {Total: 'MXN 200.01'});
+});
+
+test('an offer has one price on its card, in search, and in the product, cart and order', async ({
+  app,
+  page,
+  shop,
+}) => {
+  const {onOffer} = await openWeek(shop, '2027-04-15');
+  const product = await onOffer(80_01);
+  const expectedPrice = 'MXN 80.01';
+  await app.open({as: await shop.customer()});
+  await expect(card(app, product)).toContainText(expectedPrice);
+
+  await search(app, product.name);
+  await expect(card(app, product)).toContainText(expectedPrice);
+
+  await card(app, product).getByText(product.name).click();
+  await expect(page.getByTestId('product-summary')).toContainText(expectedPrice);
+  await press(page, `Add to cart · ${expectedPrice}`);
+  await press(page, 'View cart');
+  await expect(cartLine(app, product)).toContainText(expectedPrice);
+
+  await toReview(app);
+  await placeOrder(app);
+  await expectStatus(app, 'Confirmed');
+  await expectBill(app, {Total: expectedPrice});
+});
+
+test('a saving of 19.99% is shown as 19%', async ({app, shop}) => {
+  const {onOffer} = await openWeek(shop, '2027-04-22');
+  const product = await onOffer(80_01);
+  await app.open();
+  await app.button('See all').click();
+  await expect(app.text('1 product, up to 19% off')).toBeVisible();
+  await expect(card(app, product)).toContainText('−19%');
+});
+
+test('an offer starts while Home is open in a week with no offers', async ({app, page, shop}) => {
+  const product = await (await openWeek(shop, '2027-05-13')).onOffer(50_00);
+  const {endsAt} = await openWeek(shop, '2027-05-06');
+  await shop.setClock(new Date(endsAt - HOUR).toISOString());
+  await page.clock.install();
+  await app.open();
+  await expect(app.button('New offers are on their way')).toBeVisible();
+
+  await shop.advanceClock(HOUR + 5000);
+  await page.clock.fastForward(HOUR + 5000);
+  await expect(card(app, product)).toContainText('MXN 50');
 });
 
 test('scrolling brings the next page', async ({app, page, shop}) => {
