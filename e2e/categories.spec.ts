@@ -35,6 +35,13 @@ test('a category sorts and narrows by brand', async ({app, page, shop}) => {
   await expectListed(app, shop, {category: 'baby', sort: 'price_desc', brand: 'Nubi'});
 });
 
+test('medicines filter by a symptom, labelled in English', async ({app, page, shop}) => {
+  await app.open();
+  await press(page, 'Medicines');
+  await chip(app, 'Fever').click();
+  await expectListed(app, shop, {category: 'medicine', tag: 'fiebre'});
+});
+
 test('dermocosmetics opens by skin type, concern, brand and offer', async ({app, page, shop}) => {
   const category = 'dermocosmetic';
   await app.open();
@@ -70,6 +77,6 @@ test('dermocosmetics that fails to load comes back whole on Retry', async ({app,
   await expect(app.heading("We couldn't load this")).toBeInViewport();
   await page.unrouteAll();
   await press(page, 'Retry');
-  await expect(app.heading('Brands')).toBeVisible();
+  await expect(page.getByTestId('brand-shelf')).toContainText('Solaria');
   await expect(page.getByTestId('boutique-offers')).toContainText('%');
 });

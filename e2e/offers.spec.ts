@@ -117,6 +117,16 @@ test('scrolling brings the next page', async ({app, page, shop}) => {
   }).toPass({intervals: [200]});
 });
 
+test('Back stays in view after the header scrolls away', async ({app, page}) => {
+  await app.open();
+  await app.button('See all').click();
+  await expect(app.text('3 days left')).toBeVisible();
+  await cards(app).first().hover();
+  await page.mouse.wheel(0, 800);
+  await expect(app.text('3 days left')).not.toBeInViewport();
+  await expect(app.button(/^Back$/).last()).toBeInViewport();
+});
+
 test('a week with no offers says so and leads to the catalogue', async ({app, page, shop}) => {
   await openWeek(shop, '2027-03-11');
   await app.open();

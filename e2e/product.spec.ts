@@ -1,5 +1,5 @@
 import {press} from './support/accountForms.ts';
-import {cartLine, enterPostcode, expectBill, oneMore} from './support/cartScreen.ts';
+import {card, cartLine, enterPostcode, expectBill, oneMore} from './support/cartScreen.ts';
 import {expectProductPage, holdRequests, openProduct, searchBox} from './support/finding.ts';
 import {expect, line, NATIONAL_ADDRESS, test} from './support/fixtures.ts';
 
@@ -52,6 +52,17 @@ test('the stepper runs from 1 to 20, and the cart gets that many', async ({app, 
   await press(page, 'View cart');
   await expect(cartLine(app, product)).toBeVisible();
   await expectBill(app, {Total: 'MXN 2,000'});
+});
+
+test("the brand links to that brand's products", async ({app, page, shop}) => {
+  const [product, sibling] = await Promise.all([
+    shop.product({brand: 'Xochipilli'}),
+    shop.product({brand: 'Xochipilli'}),
+  ]);
+  await app.open();
+  await openProduct(app, product);
+  await page.getByRole('link', {name: 'Xochipilli'}).click();
+  await expect(card(app, sibling)).toBeVisible();
 });
 
 test('scarce stock caps the stepper, and a prescription is flagged', async ({app, shop}) => {

@@ -42,7 +42,7 @@ test('Home in a week with no offers, for a national address', async ({app, shop,
   await shop.setClock(TIME_WITHOUT_OFFERS);
   await app.open({as: await shop.customer({address: NATIONAL_ADDRESS})});
   await expect(app.button('New offers are on their way')).toBeVisible();
-  await expect(app.button('Ships free from MXN 1,000')).toBeVisible();
+  await expect(app.button('Ships free, MXN 1,000 minimum')).toBeVisible();
   await capture('home-no-offers');
 });
 

@@ -1,6 +1,7 @@
+import {openOrder} from '../support/checkoutScreen.ts';
 import {openProduct} from '../support/finding.ts';
 import {expect, line, NATIONAL_ADDRESS} from '../support/fixtures.ts';
-import {failRequests} from '../support/network.ts';
+import {failRequests, stallRequests} from '../support/network.ts';
 import {test} from './support/capture.ts';
 
 test('a product on offer, with reward progress', async ({app, page, shop, capture}) => {
@@ -47,8 +48,30 @@ test('a product whose requests fail, online and offline', async ({app, page, sho
   await app.open({as: await shop.customer()});
   await openProduct(app, product);
   await expect(page.getByTestId('equivalents').getByRole('alert')).toBeVisible();
-  await capture('product-error', {scrollFraction: 0.5});
+  await capture('product-equivalents-error', {scrollFraction: 0.5});
   await app.goOffline();
   await expect(app.text("We'll check stock when you're back online")).toBeVisible();
   await capture('product-offline', {scrollFraction: 0.3});
+});
+
+/** An order line has no product data, so the screen has nothing to show until the server responds. */
+const openProductFromOrder = async (app, shop, interceptRequests) => {
+  const [product, customer] = await Promise.all([shop.product(), shop.customer()]);
+  const order = await customer.order([line(product)]);
+  await interceptRequests(app.page, `**/products/${product.id}*`);
+  await app.open({as: customer});
+  await openOrder(app, order);
+  await app.button(product.name).click();
+};
+
+test('a product while it loads', async ({app, page, shop, capture}) => {
+  await openProductFromOrder(app, shop, stallRequests);
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  await capture('product-loading');
+});
+
+test('a product that fails to load', async ({app, shop, capture}) => {
+  await openProductFromOrder(app, shop, failRequests);
+  await expect(app.heading("We couldn't load this")).toBeVisible();
+  await capture('product-error');
 });

@@ -7,6 +7,12 @@ type ProductText = Pick<
   'name' | 'activeIngredient' | 'strength' | 'form' | 'presentation'
 >;
 
+/** Its no-break space prevents a line from starting with the dot. */
+export const DETAIL_SEPARATOR = '\u00A0· ';
+
+/** A longer `activeIngredient` lists several substances, and would fill a card. */
+const MAX_INGREDIENT_LENGTH = 24;
+
 const containsPhrase = (text: string, phrase: string): boolean => {
   const words = new Set(splitWords(text).flatMap(wordForms));
   return splitWords(phrase).every(word => words.has(word));
@@ -23,13 +29,14 @@ export const formatProductDetail = (
   const visibleTexts = isNameTruncated ? [presentation] : [name, presentation];
   const isOmitted = (value: string | null, texts: string[]): boolean =>
     Boolean(value && !texts.some(text => containsPhrase(text, value)));
+  const isIngredientShort = (activeIngredient?.length ?? 0) <= MAX_INGREDIENT_LENGTH;
   const parts = [
-    isOmitted(activeIngredient, [name]) && activeIngredient,
+    isIngredientShort && isOmitted(activeIngredient, [name]) && activeIngredient,
     isOmitted(strength, visibleTexts) && strength,
     isOmitted(form, visibleTexts) && form,
     presentation,
   ];
-  return parts.flatMap(part => (part ? capitalise(part) : [])).join('\u00A0· ');
+  return parts.flatMap(part => (part ? capitalise(part) : [])).join(DETAIL_SEPARATOR);
 };
 
 /** Keeps "500 mg" on one line. */

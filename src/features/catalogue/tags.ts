@@ -5,14 +5,43 @@ import {capitalise} from '../localisation/useFormat';
 export const SKIN_TAGS = {...SKIN_TYPE_TAGS, ...CONCERN_TAGS};
 export type SkinTagName = keyof typeof SKIN_TAGS;
 
-export const skinTagName = (tag: string): SkinTagName | undefined =>
-  (Object.keys(SKIN_TAGS) as SkinTagName[]).find(name => SKIN_TAGS[name] === tag);
+const COMMON_TAGS = {
+  pain: 'dolor',
+  fever: 'fiebre',
+  inflammation: 'inflamación',
+  headache: 'dolor de cabeza',
+  allergy: 'alergia',
+  cramps: 'cólicos',
+  cold: 'gripa',
+  cough: 'tos',
+  throat: 'garganta',
+  digestion: 'digestión',
+  diabetes: 'diabetes',
+  bloodPressure: 'presión alta',
+  sleep: 'dormir',
+  energy: 'energía',
+  immunity: 'defensas',
+  pregnancy: 'embarazo',
+  children: 'niños',
+  nappies: 'pañal',
+  bath: 'baño',
+  milk: 'leche',
+  firstAid: 'curación',
+  teeth: 'dientes',
+};
 
-/** Skin types and concerns are translated. Any other tag is the shop's own word. */
+const TRANSLATED_TAGS = {...SKIN_TAGS, ...COMMON_TAGS};
+type TagKey = keyof typeof TRANSLATED_TAGS;
+
+/** Returns the translation key of `tag`, if it has one. */
+export const findTagKey = (tag: string): TagKey | undefined =>
+  (Object.keys(TRANSLATED_TAGS) as TagKey[]).find(key => TRANSLATED_TAGS[key] === tag);
+
+/** A tag with no translation is labelled with the operator's own text. */
 export const useTagLabel = (): ((tag: string) => string) => {
   const {t} = useTranslation('search');
   return tag => {
-    const name = skinTagName(tag);
-    return name ? t(`tags.${name}`) : capitalise(tag);
+    const key = findTagKey(tag);
+    return key ? t(`tags.${key}`) : capitalise(tag);
   };
 };

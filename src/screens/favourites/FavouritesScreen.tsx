@@ -8,15 +8,20 @@ import {useAppSelector} from '../../features/redux/store';
 import {requireSignIn} from '../../features/session/signInFlow';
 import {useIsSignedIn} from '../../features/session/useUser';
 import {space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
+import {GridSkeleton} from '../../widgets/product/GridSkeleton';
 import {ProductGrid} from '../../widgets/product/ProductGrid';
+import {QueryState} from '../../widgets/status/QueryState';
 
 export const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>): ReactNode => {
   const {t} = useTranslation(['favourites', 'common', 'offers']);
   const isSignedIn = useIsSignedIn();
   const list = useFavouriteProducts();
+  const {error, isFetching, refetch} = list.query;
+  const {isLargeText} = useTheme();
   const count = useAppSelector(state => state.favourites.ids.length);
   const isEmpty = isSignedIn ? list.products?.length === 0 : !list.products?.length;
 
@@ -31,15 +36,22 @@ export const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>): React
       <ScreenHeader
         root
         title={t('common:tabs.Favourites')}
-        note={count > 0 ? t('offers:products', {count}) : undefined}
+        note={count > 0 && !isLargeText ? t('offers:products', {count}) : undefined}
       />
       {isEmpty ? (
         <EmptyState icon={Heart} hue="pink" {...invitation} />
       ) : (
-        <ProductGrid list={list} header={<View style={styles.top} />} empty={null} />
+        <QueryState
+          query={{data: list.products, error, isFetching, refetch}}
+          skeleton={<GridSkeleton style={styles.skeleton} />}>
+          {() => <ProductGrid list={list} header={<View style={styles.top} />} empty={null} />}
+        </QueryState>
       )}
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({top: {height: space.gutter}});
+const styles = StyleSheet.create({
+  top: {height: space.gutter},
+  skeleton: {flex: 1, paddingTop: space.gutter, overflow: 'hidden'},
+});

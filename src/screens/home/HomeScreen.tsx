@@ -35,12 +35,12 @@ export const HomeScreen = (): ReactNode => {
         <View style={styles.sections}>
           <OpenOrderCard />
           <OffersCarousel />
+          <BuyAgainShelf />
           <View>
             <SectionHeader title={t('categories')} />
             <CategoryTiles />
           </View>
           <DeferredContent>
-            <BuyAgainShelf />
             <View>
               <SectionHeader title={t('more')} />
               <HomeServices />

@@ -13,6 +13,7 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {HeroHeader} from '../../shared/ui/HeroHeader';
 import {Screen} from '../../shared/ui/Screen';
 import {StatusBarShade, useScrollTracking} from '../../shared/ui/StatusBarShade';
+import {CollapsedHeader} from '../../widgets/offers/CollapsedHeader';
 import {OffersPeriodPanel} from '../../widgets/offers/OffersPeriodPanel';
 import {ProductGrid} from '../../widgets/product/ProductGrid';
 import {SortButton} from '../../widgets/product/SortButton';
@@ -25,12 +26,13 @@ export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactN
   const [sort, setSort] = useState<OffersQuery['sort']>('saving');
   const list = useOffers({category, sort, membersOnly});
   const {offset, scrollProps} = useScrollTracking();
+  const title = t(membersOnly ? 'clubTitle' : 'title');
   const hasChoices = category !== undefined || list.products?.length !== 0;
   const absence = category ? 'noneHere' : 'none';
 
   const header = (
     <View style={styles.header}>
-      <HeroHeader large title={t(membersOnly ? 'clubTitle' : 'title')}>
+      <HeroHeader large title={title}>
         <OffersPeriodPanel membersOnly={membersOnly} />
       </HeroHeader>
       {hasChoices && (
@@ -72,6 +74,7 @@ export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactN
     <Screen darkTop>
       <ProductGrid {...scrollProps} list={list} header={header} empty={empty} />
       <StatusBarShade offset={offset} />
+      <CollapsedHeader title={title} offset={offset} />
     </Screen>
   );
 };

@@ -3,9 +3,11 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../theme/metrics';
 import type {Hue} from '../theme/palette';
+import {useTheme} from '../theme/ThemeProvider';
 import {useAnnouncement} from './announcements';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {IconBadge} from './IconBadge';
 import {Illustration} from './Illustration';
 import {type Action, TextButton} from './TextButton';
 
@@ -31,9 +33,16 @@ export const EmptyState = ({
   inline,
 }: EmptyStateProps): ReactNode => {
   useAnnouncement(title);
+  const {isLargeText} = useTheme();
   const content = (
-    <View style={styles.content}>
-      <Illustration glyph={icon} hue={hue} />
+    <View style={[styles.content, isLargeText && styles.compactContent]}>
+      <View style={styles.picture}>
+        {isLargeText ? (
+          <IconBadge glyph={icon} hue={hue} />
+        ) : (
+          <Illustration glyph={icon} hue={hue} />
+        )}
+      </View>
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -55,5 +64,7 @@ export const EmptyState = ({
 const styles = StyleSheet.create({
   page: {flexGrow: 1, justifyContent: 'center'},
   content: {width: '100%', maxWidth: 360, alignSelf: 'center', gap: space.sm, padding: space.xl},
+  compactContent: {padding: space.md},
+  picture: {alignItems: 'center'},
   action: {marginTop: space.gutter},
 });

@@ -26,7 +26,7 @@ export const TextButton = ({
     disabled={disabled}
     onPress={() => onPress()}
     style={[styles.target, style]}>
-    <AppText weight="semibold" color={disabled ? 'secondary' : color}>
+    <AppText weight="semibold" align="center" color={disabled ? 'secondary' : color}>
       {label}
     </AppText>
   </Touchable>

@@ -9,13 +9,15 @@ import {SectionHeader} from '../../shared/ui/SectionHeader';
 import {BoutiqueOffers} from './BoutiqueOffers';
 import {BoutiqueWindow} from './BoutiqueWindow';
 import {BrandShelf} from './BrandShelf';
+import {BrandShelfSkeleton} from './BrandShelfSkeleton';
 import {SkinTagTiles} from './SkinTagTiles';
 
 /** The ways into dermocosmetics, which stand above the whole range. */
 export const BoutiqueFront = memo(({products}: {products: readonly Product[] | undefined}) => {
   const {t} = useTranslation('search', {keyPrefix: 'boutique'});
   const navigation = useNavigation();
-  const {brands = [], tags} = useFacets('dermocosmetic').data ?? {};
+  const facets = useFacets('dermocosmetic');
+  const {brands = [], tags} = facets.data ?? {};
   const browse = (wayIn?: {brand?: string; tag?: string}): void =>
     navigation.navigate('Category', {category: 'dermocosmetic', ...wayIn});
 
@@ -23,7 +25,11 @@ export const BoutiqueFront = memo(({products}: {products: readonly Product[] | u
     <View style={styles.front}>
       <BoutiqueWindow products={products} />
       <SkinTagTiles group="skinTypes" tags={tags} onChoose={tag => browse({tag})} />
-      <BrandShelf brands={brands} onChoose={brand => browse({brand})} />
+      {facets.isLoading ? (
+        <BrandShelfSkeleton />
+      ) : (
+        <BrandShelf brands={brands} onChoose={brand => browse({brand})} />
+      )}
       <SkinTagTiles group="concerns" tags={tags} onChoose={tag => browse({tag})} />
       <BoutiqueOffers />
       <SectionHeader title={t('range')} action={{label: t('filter'), onPress: browse}} />

@@ -5,6 +5,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import {HUES} from '../../shared/theme/palette';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {AppText} from '../../shared/ui/AppText';
 import {Gradient} from '../../shared/ui/Gradient';
 import {useCardLayout} from '../product/cardLayout';
@@ -21,6 +22,7 @@ export const BoutiqueWindow = ({
   const {t} = useTranslation('search', {keyPrefix: 'boutique'});
   const styles = useStyles();
   const {width} = useWindowDimensions();
+  const {isLargeText} = useTheme();
   const {isStacked} = useCardLayout();
   const oneOfEachBrand = products?.filter(
     (product, index) => products.findIndex(({brand}) => brand === product.brand) === index,
@@ -33,7 +35,7 @@ export const BoutiqueWindow = ({
         <AppText variant={isStacked ? 'heading' : 'title'} weight="bold">
           {t('headline')}
         </AppText>
-        <AppText variant="meta">{t('tagline')}</AppText>
+        {!isLargeText && <AppText variant="meta">{t('tagline')}</AppText>}
       </View>
       <PackGroup products={oneOfEachBrand} height={Math.min(width * 0.36, 160)} />
     </View>
@@ -47,7 +49,7 @@ const useStyles = createStyles(({colors, isLargeText}) => ({
     marginHorizontal: space.gutter,
     paddingVertical: space.md,
     paddingLeft: space.lg,
-    paddingRight: space.xs,
+    paddingRight: isLargeText ? space.lg : space.xs,
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: colors.surface,

@@ -11,43 +11,54 @@ import {StyleSheet, View} from 'react-native';
 import {useDeliveryKind} from '../../features/destination/useDeliveryPromise';
 import {useDestination} from '../../features/destination/useDestination';
 import {useFormat} from '../../features/localisation/useFormat';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {AppText} from '../../shared/ui/AppText';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
 import {DELIVERY_ICONS} from './deliveryIcons';
 import {DestinationSheet} from './DestinationSheet';
 
-/** Home's banner: what can be promised now, and to where. */
+/** Home's banner: the current delivery promise and its destination. */
 export const DestinationBanner = (): ReactNode => {
   const {t} = useTranslation('cart', {keyPrefix: 'destination'});
   const {money} = useFormat();
+  const {isLargeText} = useTheme();
   const {address, postcode} = useDestination();
   const kind = useDeliveryKind();
-  const [isPicking, setPicking] = useState(false);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+
+  const getCaption = (): string | undefined => {
+    if (!postcode) return isLargeText ? undefined : t('invitation');
+    const name = address ? address.label : t('postcodeOf', {postcode});
+    const detail = address ? formatStreetLine(address) : locatePostcode(postcode)?.state;
+    return detail && !isLargeText ? `${name} · ${detail}` : name;
+  };
 
   const terms = {minutes: EXPRESS_MINUTES, amount: money(NATIONAL_MINIMUM_CENTS)};
-  const area = postcode
-    ? [t('postcodeOf', {postcode}), locatePostcode(postcode)?.state].filter(Boolean).join(' · ')
-    : t('invitation');
-  const bolt = kind === 'asap' ? 'bolt' : undefined;
+  const caption = getCaption();
+  const iconFill = kind === 'asap' ? 'bolt' : undefined;
 
   return (
     <>
-      <HeroPanel onPress={() => setPicking(true)}>
-        <Icon glyph={DELIVERY_ICONS[kind]} color={bolt ?? 'onFill'} fill={bolt} />
-        <View style={styles.words}>
-          <AppText variant="item" color="onFill">
+      <HeroPanel onPress={() => setSheetOpen(true)}>
+        {!isLargeText && (
+          <Icon glyph={DELIVERY_ICONS[kind]} color={iconFill ?? 'onFill'} fill={iconFill} />
+        )}
+        <View style={styles.text}>
+          <AppText variant={isLargeText ? 'meta' : 'item'} weight="semibold" color="onFill">
             {postcode ? t(`promise.${kind}`, terms) : t('question')}
           </AppText>
-          <AppText variant="meta" color="onFill" numberOfLines={address ? 1 : undefined}>
-            {address ? `${address.label} · ${formatStreetLine(address)}` : area}
-          </AppText>
+          {caption ? (
+            <AppText variant="meta" color="onFill" numberOfLines={1}>
+              {caption}
+            </AppText>
+          ) : null}
         </View>
         <Icon glyph={ChevronDown} color="onFill" size={20} />
       </HeroPanel>
-      <DestinationSheet visible={isPicking} onClose={() => setPicking(false)} />
+      <DestinationSheet visible={isSheetOpen} onClose={() => setSheetOpen(false)} />
     </>
   );
 };
 
-const styles = StyleSheet.create({words: {flex: 1}});
+const styles = StyleSheet.create({text: {flex: 1}});

@@ -9,27 +9,34 @@ import {offerPeriod} from '../../features/catalogue/offerPeriod';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useIsMember} from '../../features/session/useUser';
 import {space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {HeroPanel} from '../../shared/ui/HeroHeader';
 import {Icon} from '../../shared/ui/Icon';
 import {Bone} from '../../shared/ui/Skeleton';
+import {useCardLayout} from '../product/cardLayout';
 
 const nextMidnight = (now: number): number => instantInZone(shiftDate(dateInZone(now), 1), '00:00');
 
-const PanelSkeleton = (): ReactNode => (
-  <HeroPanel>
-    <View style={styles.bones}>
-      <Bone width="45%" />
-      <Bone width="65%" height={12} />
-    </View>
-  </HeroPanel>
-);
+const PanelSkeleton = (): ReactNode => {
+  const boneStyle = {backgroundColor: useTheme().colors.onFill};
+  return (
+    <HeroPanel>
+      <View style={styles.bones}>
+        <Bone width="45%" style={boneStyle} />
+        <Bone width="65%" height={12} style={boneStyle} />
+      </View>
+    </HeroPanel>
+  );
+};
 
 /** The week's dates, its size and the time left, whichever chip is chosen. */
 export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly'>): ReactNode => {
   const {t} = useTranslation('offers');
   const {calendarDate} = useFormat();
+  const {isLargeText} = useTheme();
+  const {isStacked} = useCardLayout();
   const {firstPage, query} = useOffers({membersOnly});
   const shopper = {now: useServerNow(nextMidnight), isMember: useIsMember()};
   const period = firstPage && offerPeriod(firstPage.items, shopper.now);
@@ -44,7 +51,7 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
     toDay: Number(endsAt.slice(8)),
   });
   const {total, totalIsCapped} = firstPage;
-  const size = totalIsCapped ? t('manyProducts', {total}) : t('products', {count: total});
+  const countLabel = totalIsCapped ? t('manyProducts', {total}) : t('products', {count: total});
   const percent = Math.max(
     ...firstPage.items.map(item =>
       savingPercent(item.priceCents, priceProduct(item, shopper).unitPriceCents),
@@ -53,10 +60,10 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
 
   return (
     <HeroPanel>
-      <Icon glyph={CalendarClock} color="onFill" />
+      {!isStacked && <Icon glyph={CalendarClock} color="onFill" />}
       <View style={styles.words}>
         <View style={styles.dates}>
-          <AppText variant="item" color="onFill">
+          <AppText variant={isLargeText ? 'meta' : 'item'} weight="semibold" color="onFill">
             {startsAt === endsAt ? t('todayOnly') : dates}
           </AppText>
           <Badge
@@ -64,9 +71,11 @@ export const OffersPeriodPanel = ({membersOnly}: Pick<OffersFilter, 'membersOnly
             label={daysLeft > 0 ? t('daysLeft', {count: daysLeft}) : t('lastDay')}
           />
         </View>
-        <AppText variant="meta" color="onFill">
-          {percent > 0 ? t('upTo', {products: size, percent}) : size}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="meta" color="onFill">
+            {percent > 0 ? t('upTo', {products: countLabel, percent}) : countLabel}
+          </AppText>
+        )}
       </View>
     </HeroPanel>
   );
@@ -80,6 +89,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.xs,
+    gap: space.xs,
   },
 });

@@ -107,7 +107,8 @@ const useStyles = createStyles(({colors}) => ({
   amounts: {flex: 1, paddingLeft: CARD.textInset},
   amountsInLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // The list price wraps upwards, so the prices of neighbouring cards stay aligned.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     columnGap: space.sm,
     paddingLeft: CARD.textInset,

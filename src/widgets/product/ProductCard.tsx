@@ -12,16 +12,21 @@ import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/Touchable';
 import {areProductPropsEqual} from './areProductPropsEqual';
 import {CardFooter} from './CardFooter';
-import {CARD, useCardLayout} from './cardLayout';
+import {CARD} from './cardLayout';
 import {HeartButton} from './HeartButton';
 import {ProductName} from './ProductName';
 import {ProductPicture} from './ProductPicture';
 import {ClubPriceLabel, SavingBadge} from './ProductPrice';
 
-export const ProductCard = memo(({product}: {product: Product}) => {
+type ProductCardProps = {
+  product: Product;
+  /** Puts the Add button under the price, for a card too narrow to hold both in a row. */
+  isStacked?: boolean;
+};
+
+export const ProductCard = memo(({product, isStacked = false}: ProductCardProps) => {
   const {t} = useTranslation('catalogue');
   const styles = useStyles();
-  const {isStacked} = useCardLayout();
   const openProduct = useOpenProduct();
   const price = usePrice(product);
   const problem = availabilityProblem(product, 1, null);

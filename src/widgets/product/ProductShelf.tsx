@@ -2,6 +2,7 @@ import type {Product} from '@patli/domain/api';
 import {type ReactNode, useDeferredValue} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Shimmer} from '../../shared/ui/Skeleton';
 import {CARD, useCardLayout} from './cardLayout';
 import {ProductCard} from './ProductCard';
@@ -14,6 +15,7 @@ const INITIAL_CARD_COUNT = 3;
 /** The first few products in a row that scrolls sideways. Without products it is a skeleton. */
 export const ProductShelf = ({products}: {products: readonly Product[] | undefined}): ReactNode => {
   const cell = {width: useCardLayout().shelfWidth};
+  const {isLargeText} = useTheme();
   const cardCount = useDeferredValue(MAX_CARD_COUNT, INITIAL_CARD_COUNT);
   if (!products) {
     return (
@@ -36,7 +38,7 @@ export const ProductShelf = ({products}: {products: readonly Product[] | undefin
       contentContainerStyle={styles.row}>
       {products.slice(0, cardCount).map(product => (
         <View key={product.id} style={cell}>
-          <ProductCard product={product} />
+          <ProductCard product={product} isStacked={isLargeText} />
         </View>
       ))}
     </ScrollView>

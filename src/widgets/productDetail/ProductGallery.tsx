@@ -67,7 +67,7 @@ export const ProductGallery = ({product, isCompact}: ProductGalleryProps): React
   );
 };
 
-const useStyles = createStyles(({colors, isDark}) => ({
+const useStyles = createStyles(({colors}) => ({
   ground: {paddingBottom: radius.card + space.sm, marginBottom: -radius.card},
   page: {alignItems: 'center'},
   dots: {
@@ -85,7 +85,7 @@ const useStyles = createStyles(({colors, isDark}) => ({
     width: 6,
     height: 6,
     borderRadius: radius.pill,
-    backgroundColor: isDark ? colors.quiet : colors.surface,
+    backgroundColor: colors.quiet,
   },
   currentDot: {width: 18, backgroundColor: colors.link},
 }));

@@ -4,7 +4,11 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {bindUnits, formatProductDetail} from '../../features/catalogue/productWords';
+import {
+  bindUnits,
+  DETAIL_SEPARATOR,
+  formatProductDetail,
+} from '../../features/catalogue/productWords';
 import {usePrice} from '../../features/catalogue/usePrice';
 import {useSaleProblem} from '../../features/catalogue/useSaleProblem';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -15,6 +19,7 @@ import {Card} from '../../shared/ui/Card';
 import {Icon} from '../../shared/ui/Icon';
 import {Notice} from '../../shared/ui/Notice';
 import {ProductPrice} from '../product/ProductPrice';
+import {BrandLink} from './BrandLink';
 import {ClubNotices} from './ClubNotices';
 import {StockNotice} from './StockNotice';
 
@@ -31,7 +36,7 @@ const PriceTerms = ({product}: {product: Product}): ReactNode => {
     });
   return (
     <AppText variant="meta" color="secondary">
-      {[period, t('taxIncluded')].filter(Boolean).join(' · ')}
+      {[period, t('taxIncluded')].filter(Boolean).join(DETAIL_SEPARATOR)}
     </AppText>
   );
 };
@@ -51,9 +56,7 @@ export const ProductSummary = ({product}: {product: Product}): ReactNode => {
     <Card testID="product-summary">
       <View style={styles.words}>
         <View style={styles.maker}>
-          <AppText weight="semibold" color="link" style={styles.shrinking}>
-            {brand}
-          </AppText>
+          {brand ? <BrandLink brand={brand} /> : null}
           {product.isGeneric && <Badge tone="info" label={t('generic')} />}
         </View>
         <AppText
@@ -62,7 +65,7 @@ export const ProductSummary = ({product}: {product: Product}): ReactNode => {
           weight="bold">
           {bindUnits(name)}
         </AppText>
-        <AppText color="secondary">{facts.filter(Boolean).join(' · ')}</AppText>
+        <AppText color="secondary">{facts.filter(Boolean).join(DETAIL_SEPARATOR)}</AppText>
       </View>
       <View style={styles.words}>
         <ProductPrice large product={product} />

@@ -13,7 +13,6 @@ import {openTab} from '../../features/navigation/navigationRef';
 import {selectCartQty} from '../../features/redux/cartSlice';
 import {useAppSelector} from '../../features/redux/store';
 import {size, space} from '../../shared/theme/metrics';
-import {useTheme} from '../../shared/theme/ThemeProvider';
 import {announceText} from '../../shared/ui/announcements';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
@@ -23,30 +22,30 @@ import {Stepper} from '../../shared/ui/Stepper';
 import {TextButton} from '../../shared/ui/TextButton';
 import {useCardLayout} from '../product/cardLayout';
 
-const AddControls = ({product, held}: {product: Product; held: number}): ReactNode => {
+const AddControls = ({product, cartQty}: {product: Product; cartQty: number}): ReactNode => {
   const {t} = useTranslation(['product', 'catalogue']);
   const {money} = useFormat();
   const {isStacked} = useCardLayout();
   const {unitPriceCents} = usePrice(product);
-  const [wanted, setWanted] = useState(1);
+  const [selectedQty, setSelectedQty] = useState(1);
   const {name, availableQty} = product;
   // With no room left the button stays, and pressing it says why.
-  const most = Math.max((availableQty ?? MAX_LINE_QTY) - held, 1);
-  const qty = Math.min(wanted, most);
+  const maxQty = Math.max((availableQty ?? MAX_LINE_QTY) - cartQty, 1);
+  const qty = Math.min(selectedQty, maxQty);
   const amount = money(qty * unitPriceCents);
 
   const add = (): void => {
     const added = addToCart(product, qty);
-    setWanted(1);
-    if (added > 0) announceText(t('inCart', {qty: held + added}));
+    setSelectedQty(1);
+    if (added > 0) announceText(t('inCart', {qty: cartQty + added}));
   };
 
   return (
     <View style={styles.row}>
       <Stepper
         value={qty}
-        max={most}
-        onChange={setWanted}
+        max={maxQty}
+        onChange={setSelectedQty}
         labels={{less: t('catalogue:less', {name}), more: t('catalogue:more', {name})}}
         style={styles.stepper}
       />
@@ -62,21 +61,20 @@ const AddControls = ({product, held}: {product: Product; held: number}): ReactNo
 
 export const PurchaseFooter = ({product}: {product: Product}): ReactNode => {
   const {t} = useTranslation('product');
-  const held = useAppSelector(state => selectCartQty(state, product.id));
-  const {isLargeText} = useTheme();
+  const cartQty = useAppSelector(state => selectCartQty(state, product.id));
   const problem = useSaleProblem(product);
   const query = product.activeIngredient ?? product.tags[0] ?? product.brand;
   return (
     <ScreenFooter>
-      {held > 0 && (
-        <View style={[styles.row, styles.held]}>
+      {cartQty > 0 && (
+        <View style={[styles.row, styles.cartStatus]}>
           <Icon glyph={CircleCheck} color="success" size={20} />
           <AppText
             weight="semibold"
             color="success"
-
+            maxFontSizeMultiplier={1.25}
             style={styles.grow}>
-            {isLargeText ? held : t('inCart', {qty: held})}
+            {t('inCart', {qty: cartQty})}
           </AppText>
           <TextButton label={t('viewCart')} onPress={() => openTab('Cart')} />
         </View>
@@ -89,7 +87,7 @@ export const PurchaseFooter = ({product}: {product: Product}): ReactNode => {
           onPress={() => openTab('Search', {query})}
         />
       ) : (
-        <AddControls product={product} held={held} />
+        <AddControls product={product} cartQty={cartQty} />
       )}
     </ScreenFooter>
   );
@@ -97,7 +95,7 @@ export const PurchaseFooter = ({product}: {product: Product}): ReactNode => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  held: {marginVertical: -6, paddingHorizontal: space.sm},
+  cartStatus: {marginVertical: -6, paddingHorizontal: space.sm},
   grow: {flex: 1},
   stepper: {minHeight: size.control, paddingHorizontal: space.xs},
   add: {flex: 1, paddingHorizontal: space.sm},

@@ -6,11 +6,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {object, string} from 'yup';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {FormField} from '../../shared/ui/FormField';
 import {IconButton} from '../../shared/ui/IconButton';
 
 export const BarcodeForm = ({onSubmit}: {onSubmit: (code: string) => void}): ReactNode => {
   const {t} = useTranslation('search', {keyPrefix: 'scanner'});
+  const {isLargeText} = useTheme();
   const schema = object({
     code: string().test('barcode', t('codeError'), text => barcodeKey(text ?? '') !== null),
   });
@@ -25,7 +27,7 @@ export const BarcodeForm = ({onSubmit}: {onSubmit: (code: string) => void}): Rea
       {({submitForm}) => (
         <FormField
           name="code"
-          icon={Barcode}
+          icon={isLargeText ? undefined : Barcode}
           label={t('code')}
           placeholder={t('codeHint')}
           inputMode="numeric"

@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFacets} from '../../features/api/catalogueApi';
-import {skinTagName, useTagLabel} from '../../features/catalogue/tags';
+import {findTagKey, useTagLabel} from '../../features/catalogue/tags';
 import {useLanguage} from '../../features/localisation/language';
 import type {FilterProps} from '../../features/search/catalogueFilter';
 import {Chip} from '../../shared/ui/Chip';
@@ -25,7 +25,7 @@ export const FacetChips = ({
   // The tag that led here goes first, where it can be seen without scrolling.
   const [leading] = useState(filter.tag ? [filter.tag] : []);
   // The shop's own tags are Spanish words.
-  const readable = tags.map(({name}) => name).filter(tag => language === 'es' || skinTagName(tag));
+  const readable = tags.map(({name}) => name).filter(tag => language === 'es' || findTagKey(tag));
   const shownTags = new Set([...leading, ...readable.slice(0, MOST_TAGS)]);
 
   return (
