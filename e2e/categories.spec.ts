@@ -35,10 +35,11 @@ test('a category sorts and narrows by brand', async ({app, page, shop}) => {
   await expectListed(app, shop, {category: 'baby', sort: 'price_desc', brand: 'Nubi'});
 });
 
-test('medicines filter by a symptom, labelled in English', async ({app, page, shop}) => {
+test('a symptom on Search opens the medicines for it', async ({app, page, shop}) => {
   await app.open();
-  await press(page, 'Medicines');
-  await chip(app, 'Fever').click();
+  await app.tab('Search').click();
+  await press(page, 'Fever');
+  await expect(chip(app, 'Fever')).toBeChecked();
   await expectListed(app, shop, {category: 'medicine', tag: 'fiebre'});
 });
 
@@ -67,7 +68,7 @@ test('dermocosmetics opens by skin type, concern, brand and offer', async ({app,
   await press(page, 'Back');
 
   await press(page, 'See all offers');
-  await expect(page.getByRole('radio', {name: 'Dermocosmetics'})).toBeChecked();
+  await expect(page.getByRole('radio', {name: 'Dermocosmetics', checked: true})).toBeInViewport();
 });
 
 test('dermocosmetics that fails to load comes back whole on Retry', async ({app, page}) => {

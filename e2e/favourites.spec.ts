@@ -63,3 +63,25 @@ test('favourites that fail to load do not look like none', async ({app, page, sh
   await app.button('Retry').click();
   await expect(card(app, product)).toBeVisible();
 });
+
+test('rows do not overlap after a removal shifts a shorter card left', async ({app, shop}) => {
+  const presentation = 'Frasco con 30 cápsulas de liberación prolongada y un pastillero de viaje';
+  const [removed, short, tall, last, customer] = await Promise.all([
+    shop.product({presentation}),
+    shop.product(),
+    shop.product({presentation}),
+    shop.product(),
+    shop.customer(),
+  ]);
+  for (const {id} of [last, tall, short, removed]) await customer.put(`/favourites/${id}`);
+  await app.open({as: customer});
+  await app.tab('Favourites').click();
+
+  await heart(app, removed).click();
+  await expect(card(app, removed)).toBeHidden();
+  await expect(async () => {
+    const upperBox = await card(app, tall).boundingBox();
+    const lowerBox = await card(app, last).boundingBox();
+    expect(lowerBox.y).toBeGreaterThan(upperBox.y + upperBox.height);
+  }).toPass({timeout: 20_000});
+});

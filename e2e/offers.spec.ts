@@ -94,8 +94,8 @@ test('a saving of 19.99% is shown as 19%', async ({app, shop}) => {
 });
 
 test('an offer starts while Home is open in a week with no offers', async ({app, page, shop}) => {
-  const product = await (await openWeek(shop, '2027-05-13')).onOffer(50_00);
-  const {endsAt} = await openWeek(shop, '2027-05-06');
+  const product = await (await openWeek(shop, '2027-08-12')).onOffer(50_00);
+  const {endsAt} = await openWeek(shop, '2027-08-05');
   await shop.setClock(new Date(endsAt - HOUR).toISOString());
   await page.clock.install();
   await app.open();

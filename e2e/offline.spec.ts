@@ -45,10 +45,10 @@ test('after a restart with no network, what was seen still shows, and the rest r
   await expect(cartLine(app, bought)).toBeVisible();
   await expect(cartLine(app, liked)).toBeVisible();
 
-  await search(app, 'losartan');
+  await search(app, 'ketorolaco');
   await expect(app.heading("You're offline")).toBeVisible();
   await app.goOnline();
-  await expect(cards(app).first()).toContainText('Losartán');
+  await expect(cards(app).first()).toContainText('Ketorolaco');
   await expectSavedCart(ana, [
     [bought, 1],
     [liked, 1],

@@ -30,6 +30,16 @@ const COMMON_TAGS = {
   teeth: 'dientes',
 };
 
+export const SYMPTOM_TAGS = [
+  COMMON_TAGS.fever,
+  COMMON_TAGS.pain,
+  COMMON_TAGS.cold,
+  COMMON_TAGS.cough,
+  COMMON_TAGS.allergy,
+  COMMON_TAGS.headache,
+  COMMON_TAGS.cramps,
+];
+
 const TRANSLATED_TAGS = {...SKIN_TAGS, ...COMMON_TAGS};
 type TagKey = keyof typeof TRANSLATED_TAGS;
 

@@ -23,6 +23,8 @@ const SORTS = ['saving', 'price_asc', 'price_desc'] as const;
 export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactNode => {
   const {t} = useTranslation(['offers', 'catalogue']);
   const {category, membersOnly} = route.params ?? {};
+  // The category that the screen opened with follows "All", so its chip needs no scrolling.
+  const [categoryOptions] = useState(() => [...new Set([undefined, category, ...CATEGORIES])]);
   const [sort, setSort] = useState<OffersQuery['sort']>('saving');
   const list = useOffers({category, sort, membersOnly});
   const {offset, scrollProps} = useScrollTracking();
@@ -42,7 +44,7 @@ export const OffersScreen = ({navigation, route}: ScreenProps<'Offers'>): ReactN
             value={sort}
             onChange={setSort}
           />
-          {[undefined, ...CATEGORIES].map(option => (
+          {categoryOptions.map(option => (
             <Chip
               key={option ?? 'all'}
               role="radio"

@@ -12,6 +12,7 @@ import {useAppDispatch} from '../../features/redux/store';
 import type {CatalogueFilter} from '../../features/search/catalogueFilter';
 import {useSearchText} from '../../features/search/useSearchText';
 import {size, space} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Card} from '../../shared/ui/Card';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
@@ -26,6 +27,7 @@ export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'
   const {t} = useTranslation(['search', 'home']);
   const dispatch = useAppDispatch();
   const {top} = useSafeAreaInsets();
+  const {isLargeText} = useTheme();
   const {isStacked} = useCardLayout();
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const {text, query, type, enter} = useSearchText();
@@ -64,7 +66,7 @@ export const SearchScreen = ({navigation, route: {params}}: ScreenProps<'Search'
           ref={field}
           hideLabel
           role="searchbox"
-          icon={Search}
+          icon={isLargeText ? undefined : Search}
           label={t('field')}
           accessibilityHint={t('minimum', {length: MIN_SEARCH_LENGTH})}
           placeholder={t(isStacked ? 'home:searchShort' : 'home:search')}

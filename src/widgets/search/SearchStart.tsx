@@ -14,6 +14,7 @@ import {ListRow} from '../../shared/ui/ListRow';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
 import {SectionHeader} from '../../shared/ui/SectionHeader';
 import {CategoryTiles} from '../home/CategoryTiles';
+import {SymptomChips} from './SymptomChips';
 
 /** What Search shows before anything is typed. */
 export const SearchStart = ({onPick}: {onPick: (query: string) => void}): ReactNode => {
@@ -42,6 +43,7 @@ export const SearchStart = ({onPick}: {onPick: (query: string) => void}): ReactN
           </View>
         </View>
       )}
+      <SymptomChips />
       <View>
         <SectionHeader title={t('home:categories')} />
         <CategoryTiles />
