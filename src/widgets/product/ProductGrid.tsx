@@ -1,4 +1,5 @@
 import type {Product} from '@patli/domain/api';
+import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef} from 'react';
 import type {ScrollViewProps} from 'react-native';
@@ -36,6 +37,7 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
   const {error, isFetching, refetch} = query;
   const {columns, isStacked} = useCardLayout();
   const grid = useRef<FlashListRef<Product[]>>(null);
+  useScrollToTop(grid);
 
   useEffect(() => {
     grid.current?.scrollToOffset({offset: 0, animated: false});

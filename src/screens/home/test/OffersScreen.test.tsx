@@ -1,4 +1,5 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
@@ -11,6 +12,8 @@ import {i18n} from '../../../features/localisation/i18n';
 import {store} from '../../../features/redux/store';
 import {SheetProvider} from '../../../shared/ui/SheetProvider';
 import {OffersScreen} from '../OffersScreen';
+
+const Stack = createNativeStackNavigator();
 
 const createOffersPage = (name: string) => ({
   items: [product(name, {name, category: 'baby', presentation: '', offers: [offer(80_00)]})],
@@ -28,7 +31,9 @@ test('pull to refresh replaces the offers', async () => {
         <I18nextProvider i18n={i18n}>
           <NavigationContainer>
             <SheetProvider>
-              <OffersScreen route={{}} />
+              <Stack.Navigator>
+                <Stack.Screen name="Offers" component={OffersScreen} />
+              </Stack.Navigator>
             </SheetProvider>
           </NavigationContainer>
         </I18nextProvider>
