@@ -18,6 +18,7 @@ import {AdminZonesService} from '../places/adminZones.service.ts';
 import {PlacesController} from '../places/places.controller.ts';
 import {PlacesService} from '../places/places.service.ts';
 import {SearchService} from '../search/search.service.ts';
+import {VocabularyService} from '../search/vocabulary.service.ts';
 import {StockController} from '../stock/stock.controller.ts';
 import {StockService} from '../stock/stock.service.ts';
 import {AdminProductsController} from './adminProducts.controller.ts';
@@ -56,6 +57,7 @@ import {ProductsService} from './products.service.ts';
     SearchService,
     SheetWorkers,
     StockService,
+    VocabularyService,
   ],
   exports: [PlacesService, ProductPages],
 })

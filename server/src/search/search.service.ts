@@ -1,17 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {
-  barcodeKey,
-  type Category,
-  correctedQuery,
-  isNumberWord,
-  type KnownWord,
-  meaningsOf,
-  queryWords,
-  resolveWord,
-  type SearchTerm,
-  slipKeys,
-  soundKey,
-} from '@patli/domain';
+import {barcodeKey, type Category, correctedQuery, type SearchTerm} from '@patli/domain';
 import type {Facets, SearchPage, SearchQuery} from '@patli/domain/api';
 import {ProductPages} from '../catalogue/productPages.service.ts';
 import {browseListing} from '../catalogue/shelfListings.ts';
@@ -21,26 +9,10 @@ import {offersListing} from '../offers/offersListing.ts';
 import {MARK, phraseLexeme} from './lexemes.ts';
 import {priceListing} from './priceListing.ts';
 import {relevanceListing} from './relevanceListing.ts';
-import {matchLexemes, matchTerms, MAX_COMPLETIONS, type TextMatch} from './textMatch.ts';
+import {matchLexemes, matchTerms, type TextMatch} from './textMatch.ts';
+import {VocabularyService} from './vocabulary.service.ts';
 
 const MAX_FACETS = 100;
-
-// "{" sorts just after "z". Look-alikes are fetched only for a word that starts no known one.
-const NEARBY_WORDS = statement<KnownWord>(`
-  SELECT word, uses FROM search_words WHERE word = ANY ((SELECT $1::text[])::text[])
-  UNION
-  SELECT near.* FROM json_to_recordset($2) AS typed (word text, sound text, slips text[]), LATERAL (
-    WITH started AS (
-      SELECT word, uses FROM search_words WHERE word >= typed.word AND word < typed.word || '{'
-      ORDER BY word LIMIT ${MAX_COMPLETIONS * 2})
-    SELECT * FROM started
-    UNION ALL
-    SELECT * FROM (
-      (SELECT word, uses FROM search_words WHERE sound >= typed.sound AND sound < typed.sound || '{'
-        ORDER BY sound LIMIT ${MAX_COMPLETIONS})
-      UNION ALL SELECT word, uses FROM search_words WHERE slip_keys && typed.slips
-    ) alike WHERE NOT EXISTS (SELECT FROM started)
-  ) near`);
 
 const facetListSql = (kind: string): string => `to_json(ARRAY(
   SELECT json_build_object('name', name, 'count', uses) FROM facets
@@ -58,6 +30,7 @@ export class SearchService {
   constructor(
     private readonly database: Database,
     private readonly pages: ProductPages,
+    private readonly vocabulary: VocabularyService,
   ) {}
 
   async search(caller: Caller | null, query: SearchQuery): Promise<SearchPage> {
@@ -75,7 +48,7 @@ export class SearchService {
     const barcode = barcodeKey(q);
     if (barcode) return read(matchLexemes([MARK.barcode + barcode, ...required]));
 
-    const terms = await this.resolve(q);
+    const terms = await this.vocabulary.resolveQuery(q);
     if (!terms) return {items: [], total: 0, totalIsCapped: false, page: query.page};
     // A lone letter names a vitamin sooner than it starts a word, so that reading goes first.
     const strict = terms.map(term => (isLoneLetter(term) ? {...term, longer: []} : term));
@@ -83,21 +56,6 @@ export class SearchService {
     if (page.total === 0 && terms.some(isLoneLetter))
       page = await read(matchTerms(q, terms, required));
     return page.total > 0 ? {correctedQuery: correctedQuery(q, terms), ...page} : page;
-  }
-
-  /** What each word of a query stands for, or null when no product can have them all. */
-  async resolve(query: string): Promise<SearchTerm[] | null> {
-    const words = queryWords(query);
-    if (words.length === 0) return null;
-    const spelt = words
-      .filter(word => !isNumberWord(word))
-      .map(word => ({word, sound: soundKey(word), slips: slipKeys(word)}));
-    const known = await this.database.query(NEARBY_WORDS, [
-      words.flatMap(meaningsOf),
-      JSON.stringify(spelt),
-    ]);
-    const terms = words.map(word => resolveWord(word, known));
-    return terms.every(term => term !== null) ? terms : null;
   }
 
   async facets(category: Category): Promise<Facets> {

@@ -2,12 +2,12 @@ import {hash, randomBytes} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
 import {DAY_MS, HOUR_MS} from '@patli/domain';
 import type {PushTokenBody, Role, Session} from '@patli/domain/api';
-import DataLoader from 'dataloader';
 import type {FindOptionsWhere} from 'typeorm';
 import {AccountEvents} from '../accounts/accountEvents.service.ts';
 import {toUser} from '../accounts/toUser.ts';
 import type {UserEntity} from '../accounts/user.entity.ts';
 import {Clock} from '../clock.ts';
+import {createBatchLoader} from '../database/batchLoader.ts';
 import {
   Database,
   type Queryable,
@@ -38,10 +38,8 @@ const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
 
 @Injectable()
 export class SessionsService {
-  /** Requests that arrive in the same event loop iteration share one query. Nothing is cached. */
-  private readonly sessionLoader = new DataLoader(
-    (tokens: readonly string[]) => this.database.query(FIND_SESSIONS, [tokens.map(hashToken)]),
-    {cache: false, batchScheduleFn: setImmediate},
+  private readonly sessionLoader = createBatchLoader((tokens: readonly string[]) =>
+    this.database.query(FIND_SESSIONS, [tokens.map(hashToken)]),
   );
 
   constructor(

@@ -1,4 +1,5 @@
 import {Injectable} from '@nestjs/common';
+import {bookableSlots, dateInZone} from '@patli/domain';
 import type {AdminSlot, AdminSlotsQuery, Page, SlotBody, SlotPatch} from '@patli/domain/api';
 import {AuditService} from '../audit/audit.service.ts';
 import {Clock} from '../clock.ts';
@@ -76,18 +77,13 @@ export class AdminSlotsService {
     const {manager} = this.database;
     const {branchId, date, ids} = query;
     const now = this.clock.now();
-    const branches = await manager.findBy(BranchEntity, {
-      active: true,
-      isFulfilmentCentre: false,
-      ...(branchId && {id: branchId}),
-    });
-    const offered = (await offeredSlots(this.database, branches, now)).map(slot => slot.id);
+    const shownIds = ids ?? (await this.findOfferedIds(query, now));
 
     const builder = manager
       .createQueryBuilder(SlotEntity, 'slot')
       .innerJoin(BranchEntity, 'branch', 'branch.id = slot.branchId')
-      .where('(slot.id = ANY(:shown) OR slot.isExtra OR slot.ordered > 0)', {
-        shown: ids ?? offered,
+      .where('(slot.id = ANY(:shownIds) OR slot.isExtra OR slot.ordered > 0)', {
+        shownIds,
       });
     if (branchId) builder.andWhere({branchId});
     if (date) builder.andWhere(STARTS_ON_DATE_SQL, {date});
@@ -122,5 +118,22 @@ export class AdminSlotsService {
       await this.audit.record(tx, operator, {subject: SUBJECT, subjectId: id, before, after});
       return after;
     });
+  }
+
+  /** Skips the branches whose opening hours give no bookable slot on `date`. */
+  private async findOfferedIds({branchId, date}: AdminSlotsQuery, now: number): Promise<string[]> {
+    const branches = await this.database.manager.findBy(BranchEntity, {
+      active: true,
+      isFulfilmentCentre: false,
+      ...(branchId && {id: branchId}),
+    });
+    const hasSlotOnDate = (branch: BranchEntity): boolean =>
+      bookableSlots(branch, now).some(({start}) => dateInZone(start, branch.timeZone) === date);
+    const slots = await offeredSlots(
+      this.database,
+      date ? branches.filter(hasSlotOnDate) : branches,
+      now,
+    );
+    return slots.map(slot => slot.id);
   }
 }
