@@ -1,7 +1,19 @@
 import {test} from './support/backOffice.ts';
 import {expect, line} from './support/fixtures.ts';
 
-test('a new branch gets hours, a zone and an extra slot on its own clock', async ({
+const createBranch = (shop, fields) =>
+  shop.operator.post('/admin/branches', {
+    phone: '+529981234567',
+    lat: 21.16,
+    lng: -86.85,
+    hours: {mon: {open: '08:00', close: '22:00'}},
+    ...fields,
+  });
+
+const createZone = (shop, postcode: string, branch) =>
+  shop.operator.post('/admin/zones', {postcode, zoneType: 'express', branchId: branch.id});
+
+test('a new branch is saved with its hours, time zone and slot capacity', async ({
   office,
   shop,
 }) => {
@@ -11,6 +23,7 @@ test('a new branch gets hours, a zone and an extra slot on its own clock', async
     Phone: '(998) 123-4567',
     Latitude: '21.16',
     Longitude: '-86.85',
+    'Orders per slot': '4',
   });
   await office.page.getByRole('group', {name: 'Monday'}).getByLabel('Closes').fill('02:00');
   await office.button('Copy Monday to all').click();
@@ -18,35 +31,49 @@ test('a new branch gets hours, a zone and an extra slot on its own clock', async
   await office.choose('Time zone', 'Quintana Roo');
   await office.save();
   await expect(office.row('Patli Cancún')).toContainText('Mon–Sat 08:00–02:00 Sun Closed');
+  expect((await shop.operator.get('/admin/branches', {q: 'Patli Cancún'})).items).toMatchObject([
+    {timeZone: 'America/Cancun', slotCapacity: 4},
+  ]);
+});
 
-  await office.goTo('Zones');
-  await office.link('New zone').click();
+test('an express zone requires a branch', async ({office}) => {
+  await office.open('zones/create');
   await office.fill({Postcode: '775'});
   await office.button('Save').click();
   await expect(office.field('Branch')).toHaveAccessibleDescription('This is required');
-  await office.choose('Branch', 'Patli Cancún');
+});
+
+test('a new zone assigns every postcode with its prefix to the branch', async ({office, shop}) => {
+  const branch = await createBranch(shop, {name: 'Patli Cozumel'});
+  await office.open('zones/create');
+  await office.fill({Postcode: '776'});
+  await office.choose('Branch', branch.name);
   await office.save();
-  expect(await shop.guest.get('/zones/77500')).toMatchObject({
+  expect(await shop.guest.get('/zones/77600')).toMatchObject({
     zoneType: 'express',
-    schedule: {timeZone: 'America/Cancun'},
+    branchId: branch.id,
   });
+});
 
-  await office.goTo('Delivery slots');
-  await office.link('Extra slot').click();
-  await office.fill({Date: '2027-01-08', Starts: '06:00', Ends: '07:00', Capacity: '3'});
-  await office.choose('Branch', 'Patli Cancún');
-  await office.save();
-  expect((await shop.guest.get('/slots', {postcode: '77500'})).items).toContainEqual(
-    expect.objectContaining({start: '2027-01-08T11:00:00.000Z', capacity: 3}),
-  );
-
-  await office.goTo('Zones');
-  await expect(office.link('New zone')).toBeVisible();
-  await office.search('775');
-  await office.link('775').click();
+test('an express zone can be changed to national', async ({office, shop}) => {
+  const zone = await createZone(shop, '779', await createBranch(shop, {name: 'Patli Bacalar'}));
+  await office.open(`zones/${zone.id}`);
   await office.choose('Service', 'National');
   await office.save();
-  expect((await shop.guest.get('/zones/77500')).zoneType).toBe('national');
+  expect((await shop.guest.get('/zones/77930')).zoneType).toBe('national');
+});
+
+test("an extra slot's times are read in its branch's time zone", async ({office, shop}) => {
+  const branch = await createBranch(shop, {name: 'Patli Tulum', timeZone: 'America/Cancun'});
+  await createZone(shop, '777', branch);
+  await office.open('slots');
+  await office.link('Extra slot').click();
+  await office.fill({Date: '2027-01-08', Starts: '06:00', Ends: '07:00', Capacity: '3'});
+  await office.choose('Branch', branch.name);
+  await office.save();
+  expect((await shop.guest.get('/slots', {postcode: '77760'})).items).toContainEqual(
+    expect.objectContaining({start: '2027-01-08T11:00:00.000Z', capacity: 3}),
+  );
 });
 
 test("a slot's capacity never goes below what is booked", async ({office, shop}) => {

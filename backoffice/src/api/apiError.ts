@@ -6,21 +6,29 @@ const messageOf = (code: string): MessageKey => {
   return isMessageKey(key) ? key : 'errors.internal';
 };
 
-/** `message` and `body.errors` are where react-admin looks for a toast and for field errors. */
+/** react-admin shows `root.serverError` in a toast, and each other entry beside its field. */
+type FormErrors = Record<string, MessageKey> | {root: {serverError: MessageKey}};
+
+const toFormErrors = (details: unknown, message: MessageKey): FormErrors => {
+  const issues: Partial<FieldIssue>[] = Array.isArray(details) ? details : [];
+  const fieldNames = issues.flatMap(({field}) => field?.split('.')[0] || []);
+  return fieldNames.length > 0
+    ? Object.fromEntries(fieldNames.map(name => [name, message]))
+    : {root: {serverError: message}};
+};
+
 export class ApiError extends Error {
   declare readonly message: MessageKey;
   readonly code: string;
   readonly details: unknown;
-  readonly body: {errors?: Record<string, MessageKey>} = {};
+  /** Without `body.errors`, a form counts a failed submit as saved and stops guarding its input. */
+  readonly body: {errors: FormErrors};
 
   constructor({code, details}: Omit<ErrorReply, 'message'>) {
     super(messageOf(code));
     this.code = code;
     this.details = details;
-    const issues: Partial<FieldIssue>[] = Array.isArray(details) ? details : [];
-    for (const {field} of issues) {
-      if (field) this.body.errors = {...this.body.errors, [field.split('.')[0]!]: this.message};
-    }
+    this.body = {errors: toFormErrors(details, this.message)};
   }
 }
 

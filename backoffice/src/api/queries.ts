@@ -32,7 +32,7 @@ export const reload = (resource: string): Promise<void> =>
 /** No event marks the moment at which an order becomes late. */
 export const WATCH_LATENESS = {refetchInterval: 30_000};
 
-export const useToday = (query: TodayQuery = {}): UseQueryResult<Today> =>
+export const useToday = (query: TodayQuery): UseQueryResult<Today> =>
   useQuery({
     queryKey: ['orders', 'today', query],
     queryFn: () => request<Today>('GET', '/admin/today', {query}),

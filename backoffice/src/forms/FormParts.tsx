@@ -2,6 +2,7 @@ import {Box, Button, Typography} from '@mui/material';
 import {useIsMutating} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
+import {Link} from 'react-router-dom';
 import type {MessageKey} from '../i18n/messages';
 import {useText} from '../i18n/useText';
 import {ActionBar} from '../ui/ActionBar';
@@ -21,7 +22,7 @@ export const Fields = ({title, children}: {title: MessageKey; children: ReactNod
         sx={{
           display: 'grid',
           columnGap: 2,
-          rowGap: 1,
+          rowGap: 1.5,
           gridTemplateColumns: {sm: 'repeat(2, minmax(0, 1fr))'},
         }}>
         {children}
@@ -30,7 +31,9 @@ export const Fields = ({title, children}: {title: MessageKey; children: ReactNod
   );
 };
 
-export const SaveBar = ({children}: {children?: ReactNode}): ReactNode => {
+type SaveBarProps = {cancelTo?: string; children?: ReactNode};
+
+export const SaveBar = ({cancelTo, children}: SaveBarProps): ReactNode => {
   const t = useText();
   const {dirtyFields, isSubmitting} = useFormState();
   const isUploading = useIsMutating({mutationKey: FORM_UPLOAD}) > 0;
@@ -40,6 +43,11 @@ export const SaveBar = ({children}: {children?: ReactNode}): ReactNode => {
       <Typography variant="body2" color="textSecondary" sx={{ml: 'auto'}}>
         {Object.keys(dirtyFields).length > 0 && t('form.unsaved')}
       </Typography>
+      {cancelTo && (
+        <Button component={Link} to={cancelTo}>
+          {t('common.cancel')}
+        </Button>
+      )}
       <Button
         type="submit"
         variant="contained"

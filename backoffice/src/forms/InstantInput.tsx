@@ -2,6 +2,10 @@ import {instantInZone, MINUTE_MS, SHOP_TIME_ZONE} from '@patli/domain';
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {ReactNode} from 'react';
 import {TextInput, type TextInputProps} from 'react-admin';
+import {useWatch} from 'react-hook-form';
+import {useFormat} from '../i18n/useFormat';
+import {useText} from '../i18n/useText';
+import {joinFacts} from '../ui/Lines';
 
 type InstantInputProps = TextInputProps & {isEnd?: boolean};
 
@@ -15,16 +19,21 @@ export const shopInstant = (text: string, isEnd = false): string => {
 };
 
 /** A date and time on the shop's clock. react-admin's own input uses the browser's. */
-export const InstantInput = ({isEnd, ...props}: InstantInputProps): ReactNode => (
-  <TextInput
-    {...props}
-    type="datetime-local"
-    helperText="form.shopTime"
-    format={value =>
-      value?.endsWith('Z')
-        ? formatInTimeZone(value, SHOP_TIME_ZONE, "yyyy-MM-dd'T'HH:mm")
-        : (value ?? '')
-    }
-    parse={text => shopInstant(text, isEnd)}
-  />
-);
+export const InstantInput = ({isEnd, ...props}: InstantInputProps): ReactNode => {
+  const t = useText();
+  const {day} = useFormat();
+  const currentValue: string | null = useWatch({name: props.source});
+  return (
+    <TextInput
+      {...props}
+      type="datetime-local"
+      helperText={joinFacts(currentValue?.endsWith('Z') && day(currentValue), t('form.shopTime'))}
+      format={value =>
+        value?.endsWith('Z')
+          ? formatInTimeZone(value, SHOP_TIME_ZONE, "yyyy-MM-dd'T'HH:mm")
+          : (value ?? '')
+      }
+      parse={text => shopInstant(text, isEnd)}
+    />
+  );
+};

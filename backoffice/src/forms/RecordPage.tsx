@@ -42,7 +42,7 @@ const NewRecord = ({
   return (
     <Page
       title={t(`${resource as FormSection}.create`)}
-      subtitle={t(`${resource as FormSection}.about`)}
+      subtitle={t(`${resource as FormSection}.title`)}
       backTo={`/${resource}`}>
       <Columns aside={null}>
         <SchemaForm
@@ -51,7 +51,7 @@ const NewRecord = ({
           onSubmit={body => save!(body)}
           warnWhenUnsavedChanges>
           {children}
-          <SaveBar />
+          <SaveBar cancelTo={`/${resource}`} />
         </SchemaForm>
       </Columns>
     </Page>
@@ -88,7 +88,7 @@ const SavedRecord = ({schema, aside, removal, children}: RecordPageProps): React
                 onSubmit={body => save!(body)}
                 warnWhenUnsavedChanges>
                 {children}
-                <SaveBar>{removal}</SaveBar>
+                <SaveBar cancelTo={`/${resource}`}>{removal}</SaveBar>
               </SchemaForm>
             </Columns>
           </RecordContextProvider>

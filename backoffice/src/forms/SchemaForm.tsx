@@ -1,8 +1,8 @@
 import {Box} from '@mui/material';
 import type {ReactNode} from 'react';
-import {Form, type FormProps, useNotify} from 'react-admin';
+import {Form, type FormProps} from 'react-admin';
 import type {z} from 'zod';
-import {ApiError, errorKey} from '../api/apiError';
+import {ApiError} from '../api/apiError';
 import {readForm} from './readForm';
 
 type SchemaFormProps<Schema extends z.ZodObject> = Pick<
@@ -13,8 +13,9 @@ type SchemaFormProps<Schema extends z.ZodObject> = Pick<
   onSubmit: (body: z.output<Schema>) => unknown;
 };
 
-// A reload behind the form refreshes the fields that the operator has not touched.
-const KEEP_TYPING = {keepDirtyValues: true};
+// The form resets whenever its record changes. A refetch must keep the edited fields, and the
+// reset that follows a save must not re-arm the unsaved-changes prompt before the redirect.
+const RESET_OPTIONS = {keepDirtyValues: true, keepIsSubmitSuccessful: true};
 
 export const SchemaForm = <Schema extends z.ZodObject>({
   schema,
@@ -22,21 +23,19 @@ export const SchemaForm = <Schema extends z.ZodObject>({
   children,
   ...form
 }: SchemaFormProps<Schema>): ReactNode => {
-  const notify = useNotify();
-  /** Resolves to the errors that belong beside fields. */
+  /** Resolves to the submission errors, if any. */
   const submit = async (values: Record<string, unknown>): Promise<unknown> => {
     try {
       return await onSubmit(readForm(schema, values).body!);
     } catch (error) {
-      if (error instanceof ApiError && error.body.errors) return error.body.errors;
-      notify(errorKey(error), {type: 'error'});
+      return (error instanceof ApiError ? error : new ApiError({code: 'internal'})).body.errors;
     }
   };
   return (
     <Form
       {...form}
       noValidate
-      resetOptions={KEEP_TYPING}
+      resetOptions={RESET_OPTIONS}
       validate={values => readForm(schema, values).errors}
       onSubmit={submit}>
       <Box sx={{'> .MuiCard-root ~ .MuiCard-root': {mt: 2}}}>{children}</Box>

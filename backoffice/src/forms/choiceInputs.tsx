@@ -15,7 +15,15 @@ export const ChoiceInput = (
   props: AutocompleteInputProps<AdminProduct, false, true>,
 ): ReactNode => {
   const t = useText();
-  return <AutocompleteInput disableClearable noOptionsText={t('list.noMatch')} {...props} />;
+  // An invalid submit focuses the input, and an open list would cover its error.
+  return (
+    <AutocompleteInput
+      disableClearable
+      openOnFocus={false}
+      noOptionsText={t('list.noMatch')}
+      {...props}
+    />
+  );
 };
 
 /** Branches that deliver, which the fulfilment centre does not. */

@@ -1,6 +1,15 @@
-import {Box, CssBaseline, Drawer, IconButton, type Theme, useMediaQuery} from '@mui/material';
+import {
+  Box,
+  Button,
+  CssBaseline,
+  Drawer,
+  IconButton,
+  type Theme,
+  useMediaQuery,
+} from '@mui/material';
 import {Menu as MenuIcon} from 'lucide-react';
 import {type ReactNode, useState} from 'react';
+import {Link} from 'react-router-dom';
 import {useEveryPage} from '../api/queries';
 import {useLiveOrders} from '../api/useLiveOrders';
 import {useText} from '../i18n/useText';
@@ -10,6 +19,7 @@ import {Loaded} from '../ui/Loaded';
 import {Row} from '../ui/Row';
 import {Wordmark} from '../ui/Wordmark';
 import {Menu} from './Menu';
+import {NewOrdersTag} from './NewOrdersTag';
 
 const MENU_WIDTH = 232;
 
@@ -35,6 +45,13 @@ export const Layout = ({children}: {children: ReactNode}): ReactNode => {
             <MenuIcon />
           </IconButton>
           <Wordmark size={30} />
+          <Button
+            component={Link}
+            to="/orders"
+            color="inherit"
+            sx={{ml: 'auto', mr: 1, gap: 1, bgcolor: 'patli.colors.heroPanel'}}>
+            {t('orders.title')} <NewOrdersTag />
+          </Button>
         </Row>
       )}
       <Drawer

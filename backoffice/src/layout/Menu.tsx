@@ -2,24 +2,20 @@ import {Box, ButtonBase, Stack, Typography} from '@mui/material';
 import {CircleUserRound, type LucideIcon} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {NavLink} from 'react-router-dom';
-import {useToday} from '../api/queries';
 import {useText} from '../i18n/useText';
 import {radius, toneSx} from '../theme/tokens';
-import {Tag} from '../ui/Tag';
+import {NewOrdersTag} from './NewOrdersTag';
 import {MENU, SECTION_ICONS} from './sections';
 
 export const Menu = ({onNavigate}: {onNavigate: () => void}): ReactNode => {
   const t = useText();
-  const waiting = useToday().data?.open.confirmed;
   const item = (to: string, Icon: LucideIcon, name: string): ReactNode => (
     <ButtonBase key={to} component={NavLink} to={to} onClick={onNavigate} sx={itemSx}>
       <Icon />
       <Box component="span" sx={{flex: 1}}>
         {name}
       </Box>
-      {to === '/orders' && Boolean(waiting) && (
-        <Tag tone="club">{t('orders.waiting', {smart_count: waiting})}</Tag>
-      )}
+      {to === '/orders' && <NewOrdersTag />}
     </ButtonBase>
   );
 

@@ -20,6 +20,7 @@ export const controlStyles = ({colors, gradients}: Palette): ThemeOptions['compo
       },
       sizeSmall: {minHeight: 36, paddingInline: 14, fontSize: '0.875rem'},
       contained: {
+        minWidth: 120,
         '&:not(.Mui-disabled)': {color: colors.onFill, background: gradient(90, gradients.button)},
         '&:hover': {filter: 'brightness(0.92)'},
       },

@@ -37,10 +37,12 @@ export const surfaceStyles = ({colors}: Palette): ThemeOptions['components'] => 
         padding: 10,
         borderColor: colors.field,
         fontVariantNumeric: 'tabular-nums',
+        '.MuiTableCell-alignRight + &:not(.MuiTableCell-alignRight)': {paddingLeft: 24},
         '&:first-of-type': {paddingLeft: 20},
         '&:last-of-type': {paddingRight: 20},
         '&.MuiTableCell-paddingCheckbox': {padding: '0 0 0 10px', '> *': {padding: 9}},
       },
+      body: {height: 60},
       head: {
         color: colors.secondary,
         fontSize: '0.8125rem',
@@ -51,7 +53,9 @@ export const surfaceStyles = ({colors}: Palette): ThemeOptions['components'] => 
     },
   },
   MuiTableRow: {
-    styleOverrides: {root: {'&.MuiTableRow-hover:hover': {backgroundColor: colors.canvas}}},
+    styleOverrides: {
+      root: {'&.MuiTableRow-hover:is(:hover, :has(:checked))': {backgroundColor: colors.canvas}},
+    },
   },
   MuiTableSortLabel: {
     defaultProps: {IconComponent: ArrowDown},

@@ -2,7 +2,7 @@ import {MenuItem, Select} from '@mui/material';
 import type {ReactNode} from 'react';
 import {useBranches} from '../api/queries';
 import {useText} from '../i18n/useText';
-import {rememberBranch} from '../session/usualBranch';
+import {useStoredBranchId} from '../session/usualBranch';
 
 export type PickerProps = {
   label: string;
@@ -35,8 +35,9 @@ export const BranchPicker = ({
   ...props
 }: Omit<PickerProps, 'label' | 'choices'>): ReactNode => {
   const t = useText();
-  const choose = (id?: string): void => {
-    rememberBranch(id);
+  const [, storeBranchId] = useStoredBranchId();
+  const selectBranch = (id?: string): void => {
+    storeBranchId(id);
     onChange(id);
   };
   return (
@@ -44,7 +45,7 @@ export const BranchPicker = ({
       label={t('fields.branchId')}
       none={t('branches.all')}
       choices={useBranches()}
-      onChange={choose}
+      onChange={selectBranch}
       {...props}
     />
   );

@@ -9,9 +9,11 @@ type ProductReference = {productName: string; productSku: string; productPresent
 type ProductLabelProps = {
   of: (Product | ProductReference) & {thumbnailUrl: string | null};
   to: string;
+  /** Tags, which wrap under the name. */
+  children?: ReactNode;
 };
 
-export const ProductLabel = ({of, to}: ProductLabelProps): ReactNode => {
+export const ProductLabel = ({of, to, children}: ProductLabelProps): ReactNode => {
   const [name, ...facts] =
     'name' in of
       ? [of.name, of.sku, of.presentation]
@@ -19,7 +21,10 @@ export const ProductLabel = ({of, to}: ProductLabelProps): ReactNode => {
   return (
     <Row gap={1.5}>
       <IconBadge icon={Pill} hue="blue" size={48} picture={of.thumbnailUrl} />
-      <Lines main={name} detail={joinFacts(...facts)} to={to} />
+      <Row wrap sx={{minWidth: 0, rowGap: 0.5}}>
+        <Lines main={name} detail={joinFacts(...facts)} to={to} />
+        {children}
+      </Row>
     </Row>
   );
 };

@@ -13,11 +13,17 @@ export const Tag = ({tone, icon: Icon, children}: TagProps): ReactNode => (
   </Box>
 );
 
-export const ActiveTag = ({active}: {active: boolean}): ReactNode => {
+type ActiveTagProps = {
+  active: boolean;
+  /** The grammatical gender of the record's Spanish noun. */
+  gender?: 'masculine' | 'feminine';
+};
+
+export const ActiveTag = ({active, gender = 'masculine'}: ActiveTagProps): ReactNode => {
   const t = useText();
   return (
     <Tag tone={active ? 'success' : 'neutral'}>
-      {t(active ? 'common.active' : 'common.inactive')}
+      {t(active ? `common.active.${gender}` : `common.inactive.${gender}`)}
     </Tag>
   );
 };

@@ -70,8 +70,6 @@ export const catalogueMessages = {
       "Copy last week's, import them or add one.",
     ],
     days: ['Días', 'Days'],
-    audience: ['Para', 'For'],
-    everyone: ['Todos', 'Everyone'],
     listPrice: ['Precio de lista', 'List price'],
     noSaving: ['Sin ahorro', 'No saving'],
     copy: ['Copiar semana anterior', 'Copy last week'],

@@ -4,6 +4,7 @@ export const commonMessages = {
   common: {
     back: ['Volver', 'Back'],
     save: ['Guardar', 'Save'],
+    cancel: ['Cancelar', 'Cancel'],
     saving: ['Guardando', 'Saving'],
     delete: ['Eliminar', 'Delete'],
     keep: ['Conservar', 'Keep it'],
@@ -11,8 +12,8 @@ export const commonMessages = {
     seeAll: ['Ver todo', 'See all'],
     yes: ['Sí', 'Yes'],
     no: ['No', 'No'],
-    active: ['Activo', 'Active'],
-    inactive: ['Inactivo', 'Inactive'],
+    active: {masculine: ['Activo', 'Active'], feminine: ['Activa', 'Active']},
+    inactive: {masculine: ['Inactivo', 'Inactive'], feminine: ['Inactiva', 'Inactive']},
     loadFailed: ['No pudimos cargar esto', "We couldn't load this"],
     stale: [
       'No se pudo actualizar: lo que ves puede haber cambiado.',
@@ -95,8 +96,6 @@ export const commonMessages = {
       close: ['Cerrar', 'Close'],
       sort: ['Ordenar', 'Sort'],
       clear_input_value: ['Borrar', 'Clear'],
-      select_all: ['Seleccionar todo', 'Select all'],
-      select_row: ['Seleccionar esta fila', 'Select this row'],
     },
     page: {loading: ['Patli', 'Patli']},
     message: {

@@ -89,7 +89,7 @@ export const errorMessages = {
     unsaved: ['Cambios sin guardar', 'Unsaved changes'],
     showSecret: ['Mostrar', 'Show'],
     hideSecret: ['Ocultar', 'Hide'],
-    shopTime: ['Hora de la Ciudad de México', 'Mexico City time'],
+    shopTime: ['Hora de la CDMX', 'Mexico City time'],
     required: ['Falta este dato', 'This is required'],
     notPesos: ['Escribe pesos, como 1,234.50', 'Enter pesos, such as 1,234.50'],
     negative: ['No puede ser negativo', "It can't be negative"],
@@ -114,8 +114,8 @@ export const errorMessages = {
         'Up to 20 barcodes, of 8 to 14 digits each',
       ],
       code: [
-        'De 4 a 16 letras sin acento, dígitos, - o _',
-        '4 to 16 unaccented letters, digits, - or _',
+        'De 4 a 16 letras sin acento, dígitos o guiones',
+        '4 to 16 unaccented letters, digits, hyphens or underscores',
       ],
       postcode: [
         '5 dígitos, o los primeros: 067 abarca del 06700 al 06799',

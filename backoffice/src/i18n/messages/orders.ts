@@ -11,6 +11,8 @@ export const orderMessages = {
       'Sin contar %{smart_count} cancelado |||| Sin contar %{smart_count} cancelados',
       'Not counting %{smart_count} cancelled',
     ],
+    noneCancelled: ['Ninguno cancelado', 'None cancelled'],
+    noneDelivered: ['Aún no hay entregas', 'No deliveries yet'],
     delivered: [
       'De %{smart_count} entrega |||| De %{smart_count} entregas',
       'Of %{smart_count} delivery |||| Of %{smart_count} deliveries',
@@ -31,7 +33,7 @@ export const orderMessages = {
       'La gráfica empieza con el primer pedido confirmado.',
       'The chart starts with the first confirmed order.',
     ],
-    andOthers: ['%{branch} y %{count} más', '%{branch} and %{count} more'],
+    branchCount: ['%{count} sucursales', '%{count} branches'],
     wellStocked: ['Nada está por agotarse.', 'Nothing is running out.'],
   },
   orders: {
@@ -67,6 +69,8 @@ export const orderMessages = {
       slotId: ['Solo de un horario', 'One slot only'],
     },
     late: ['Con retraso', 'Late'],
+    inMinutes: ['en %{minutes} min', 'in %{minutes} min'],
+    minutesAgo: ['hace %{minutes} min', '%{minutes} min ago'],
     stuckRefund: ['Reembolso detenido', 'Refund stuck'],
     deletedAccount: ['Cuenta eliminada', 'Deleted account'],
     moveTo: {
@@ -78,6 +82,8 @@ export const orderMessages = {
       '%{smart_count} seleccionado |||| %{smart_count} seleccionados',
       '%{smart_count} selected',
     ],
+    select: ['Seleccionar %{folio}', 'Select %{folio}'],
+    selectAll: ['Seleccionar todos', 'Select all'],
     unselect: ['Quitar selección', 'Unselect'],
     advance: ['Avanzar un paso', 'Advance one step'],
     advanced: ['Avanzaron %{moved} de %{total}', '%{moved} of %{total} advanced'],

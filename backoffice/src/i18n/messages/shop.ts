@@ -15,6 +15,7 @@ export const shopMessages = {
     ],
     search: ['Nombre o dirección', 'Name or address'],
     all: ['Todas las sucursales', 'All branches'],
+    showAll: ['Ver las %{count} sucursales', 'Show all %{count} branches'],
     deliveries: ['Entregas', 'Deliveries'],
     latHint: ['Como 19.4194', 'Such as 19.4194'],
     lngHint: ['Como -99.1601', 'Such as -99.1601'],

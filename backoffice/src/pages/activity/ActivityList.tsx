@@ -11,10 +11,14 @@ import {actionKey} from '../../history/ChangeHistory';
 import {Changes} from '../../history/Changes';
 import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
+import {type Section, SECTION_ICONS} from '../../layout/sections';
 import {ChoiceFilter, SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
+import type {Hue} from '../../theme/tokens';
+import {IconBadge} from '../../ui/IconBadge';
 import {joinFacts, Lines} from '../../ui/Lines';
+import {Row} from '../../ui/Row';
 
 const Column = DataTable.Col<AuditEntry>;
 
@@ -31,6 +35,8 @@ const SUBJECTS = [
   'postcodes',
   'settings',
 ] as const;
+
+const ACTION_HUES: Record<string, Hue> = {create: 'green', update: 'blue', delete: 'red'};
 
 const ChangedRecord = ({entry}: {entry: AuditEntry}): ReactNode => {
   // A stock row is named by its product and its branch.
@@ -75,10 +81,17 @@ export const ActivityList = (): ReactNode => {
         <Column
           source="subject"
           render={entry => (
-            <Lines
-              main={subjects.find(({id}) => id === entry.subject)?.name}
-              detail={t(actionKey(entry))}
-            />
+            <Row gap={1.5}>
+              <IconBadge
+                icon={SECTION_ICONS[entry.subject as Section] ?? SECTION_ICONS.imports}
+                hue={ACTION_HUES[entry.action] ?? 'violet'}
+                size={40}
+              />
+              <Lines
+                main={subjects.find(({id}) => id === entry.subject)?.name}
+                detail={t(actionKey(entry))}
+              />
+            </Row>
           )}
         />
         <Column source="changes" disableSort render={entry => <ChangedRecord entry={entry} />} />

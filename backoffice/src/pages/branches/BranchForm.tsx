@@ -33,7 +33,11 @@ export const BranchForm = (): ReactNode => (
     <Fields title="branches.deliveries">
       <ChoiceInput source="timeZone" choices={TIME_ZONES} />
       <NumberInput source="slotCapacity" min={0} />
-      <BooleanInput source="active" helperText="branches.activeHint" />
+      <BooleanInput
+        source="active"
+        label="common.active.feminine"
+        helperText="branches.activeHint"
+      />
       <BooleanInput source="isFulfilmentCentre" helperText="branches.centreHint" />
     </Fields>
   </RecordPage>

@@ -1,5 +1,6 @@
 import {Box} from '@mui/material';
 import type {AdminBranch} from '@patli/domain/api';
+import {Store, Warehouse} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {DataTable} from 'react-admin';
 import {describeHours} from '../../i18n/describeHours';
@@ -7,7 +8,9 @@ import {useText} from '../../i18n/useText';
 import {ActiveFilter, SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
+import {IconBadge} from '../../ui/IconBadge';
 import {Lines} from '../../ui/Lines';
+import {Row} from '../../ui/Row';
 import {ActiveTag, Tag} from '../../ui/Tag';
 
 const Column = DataTable.Col<AdminBranch>;
@@ -25,8 +28,15 @@ export const BranchList = (): ReactNode => {
       <Table>
         <Column
           source="name"
-          render={({id, name, address}) => (
-            <Lines main={name} detail={address} to={`/branches/${id}`} />
+          render={({id, name, address, isFulfilmentCentre}) => (
+            <Row gap={1.5}>
+              {isFulfilmentCentre ? (
+                <IconBadge icon={Warehouse} hue="violet" />
+              ) : (
+                <IconBadge icon={Store} hue="teal" />
+              )}
+              <Lines main={name} detail={address} to={`/branches/${id}`} />
+            </Row>
           )}
         />
         <Column
@@ -50,7 +60,7 @@ export const BranchList = (): ReactNode => {
         <Column
           source="active"
           label="fields.status"
-          render={({active}) => <ActiveTag active={active} />}
+          render={({active}) => <ActiveTag active={active} gender="feminine" />}
         />
       </Table>
     </ListPage>

@@ -1,5 +1,6 @@
 import {dateInZone} from '@patli/domain';
 import type {Coupon} from '@patli/domain/api';
+import {Ticket} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {DataTable} from 'react-admin';
 import {serverNow} from '../../api/http';
@@ -8,7 +9,9 @@ import {useText} from '../../i18n/useText';
 import {ActiveFilter, SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
+import {IconBadge} from '../../ui/IconBadge';
 import {Lines} from '../../ui/Lines';
+import {Row} from '../../ui/Row';
 import {ActiveTag, Tag} from '../../ui/Tag';
 import {CouponUses} from './CouponUses';
 
@@ -42,7 +45,12 @@ export const CouponList = (): ReactNode => {
       <Table>
         <Column
           source="code"
-          render={({id, code}) => <Lines main={code} to={`/coupons/${id}`} />}
+          render={({id, code}) => (
+            <Row gap={1.5}>
+              <IconBadge icon={Ticket} hue="pink" />
+              <Lines main={code} to={`/coupons/${id}`} />
+            </Row>
+          )}
         />
         <Column source="value" disableSort render={discount} />
         <Column

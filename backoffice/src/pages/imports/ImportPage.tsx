@@ -26,7 +26,7 @@ import {ImportFaults, ImportSummary} from './ImportReport';
 import {useImport} from './useImport';
 
 const SHEET_FILES = {formats: 'Excel (.xlsx), CSV', accept: '.xlsx,.csv,.tsv,.txt'};
-const GEONAMES_FILES = {formats: 'MX.txt', accept: '.txt'};
+const GEONAMES_FILES = {formats: 'MX.zip, MX.txt', accept: '.zip,.txt'};
 
 const Progress = ({phase, done, total}: ImportProgress): ReactNode => {
   const t = useText();

@@ -68,6 +68,8 @@ export const ImportSummary = ({result, isPreview, children}: ImportSummaryProps)
   const {number} = useFormat();
   const {sample, ignoredColumns} = result;
   const changed = result.created + result.updated;
+  if (changed + result.unchanged === 0)
+    return <Notice tone="warning">{t('imports.noRows')}</Notice>;
   return (
     <Panel
       title={t(isPreview ? 'imports.preview' : 'imports.result')}

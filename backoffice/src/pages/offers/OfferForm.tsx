@@ -1,8 +1,9 @@
 import {weekOf} from '@patli/domain';
 import {type AdminProduct, offerInputSchema} from '@patli/domain/api';
 import type {ReactNode} from 'react';
-import {BooleanInput, TextInput, useGetOne} from 'react-admin';
+import {BooleanInput, useGetOne} from 'react-admin';
 import {useWatch} from 'react-hook-form';
+import {CalendarDateInput} from '../../forms/CalendarDateInput';
 import {ProductInput} from '../../forms/choiceInputs';
 import {DeleteButton} from '../../forms/DeleteButton';
 import {Fields, WIDE} from '../../forms/FormParts';
@@ -39,8 +40,8 @@ export const OfferForm = (): ReactNode => (
       <ProductInput />
       <PesosInput source="offerPriceCents" />
       <Saving />
-      <TextInput source="startsAt" type="date" />
-      <TextInput source="endsAt" type="date" />
+      <CalendarDateInput source="startsAt" />
+      <CalendarDateInput source="endsAt" />
       <BooleanInput source="membersOnly" helperText={false} {...WIDE} />
     </Fields>
   </RecordPage>

@@ -2,7 +2,6 @@ import type {AdminOffer} from '@patli/domain/api';
 import type {ReactNode} from 'react';
 import {DataTable} from 'react-admin';
 import {useFormat} from '../../i18n/useFormat';
-import {useText} from '../../i18n/useText';
 import {SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
 import {Table} from '../../lists/Table';
@@ -16,15 +15,14 @@ import {SavingTag} from './SavingTag';
 const Column = DataTable.Col<AdminOffer>;
 
 export const OfferList = (): ReactNode => {
-  const t = useText();
   const {money} = useFormat();
   return (
     <ListPage
       filters={
         <>
           <WeekFilter />
-          <SearchFilter label="products.search" />
           <CopyWeekButton />
+          <SearchFilter label="products.search" />
         </>
       }
       scope={{week: thisMonday()}}
@@ -33,7 +31,11 @@ export const OfferList = (): ReactNode => {
       <Table>
         <Column
           source="productName"
-          render={offer => <ProductLabel of={offer} to={`/offers/${offer.id}`} />}
+          render={offer => (
+            <ProductLabel of={offer} to={`/offers/${offer.id}`}>
+              {offer.membersOnly && <Tag tone="club">Club Patli</Tag>}
+            </ProductLabel>
+          )}
         />
         <Column
           source="offerPriceCents"
@@ -54,13 +56,6 @@ export const OfferList = (): ReactNode => {
           source="startsAt"
           label="offers.days"
           render={offer => <LiveDays offer={offer} />}
-        />
-        <Column
-          source="membersOnly"
-          label="offers.audience"
-          render={offer =>
-            offer.membersOnly ? <Tag tone="club">Club Patli</Tag> : t('offers.everyone')
-          }
         />
       </Table>
     </ListPage>

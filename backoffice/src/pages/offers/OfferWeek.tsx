@@ -75,11 +75,7 @@ export const CopyWeekButton = (): ReactNode => {
   });
   return (
     <>
-      <Button
-        variant="outlined"
-        startIcon={<Copy />}
-        onClick={() => setAsking(true)}
-        sx={{ml: 'auto'}}>
+      <Button variant="outlined" startIcon={<Copy />} onClick={() => setAsking(true)}>
         {t('offers.copy')}
       </Button>
       {isAsking && (

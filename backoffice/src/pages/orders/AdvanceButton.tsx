@@ -6,7 +6,7 @@ import {isMessageKey} from '../../i18n/messages';
 import {useText} from '../../i18n/useText';
 import {useOrderAction} from './useOrderAction';
 
-type AdvanceButtonProps = {order: AdminOrder} & Pick<ButtonProps, 'variant' | 'size'>;
+type AdvanceButtonProps = {order: AdminOrder} & Pick<ButtonProps, 'variant' | 'size' | 'fullWidth'>;
 
 export const AdvanceButton = ({order, ...look}: AdvanceButtonProps): ReactNode => {
   const t = useText();

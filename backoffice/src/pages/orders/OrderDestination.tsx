@@ -15,7 +15,11 @@ export const OrderDestination = ({order}: {order: AdminOrder}): ReactNode => {
       <b>{recipientOf(order)}</b>
       <span>{formatStreetLine(address)}</span>
       <span>{formatTownLine(address)}</span>
-      {address.references && <Typography color="textSecondary">{address.references}</Typography>}
+      {address.references && (
+        <Typography variant="inherit" color="textSecondary">
+          {address.references}
+        </Typography>
+      )}
       {[...phones].map(phone => (
         <Link key={phone} href={`tel:${phone}`} sx={{fontWeight: 600, py: 0.25}}>
           {formatPhone(phone)}

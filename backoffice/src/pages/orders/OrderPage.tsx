@@ -22,6 +22,7 @@ import {OrderPayment, OrderTotals} from './OrderAmounts';
 import {OrderDestination} from './OrderDestination';
 import {promiseOf} from './orderFacts';
 import {OrderNotices} from './OrderNotices';
+import {OrderProgress} from './OrderProgress';
 import {MODE_ICONS, OrderTags} from './OrderTags';
 import {TrackingPanel} from './TrackingPanel';
 
@@ -37,16 +38,17 @@ const LinesPanel = ({order}: OrderProps): ReactNode => {
           <Box sx={{minWidth: 32, fontSize: '1.125rem', fontWeight: 700, whiteSpace: 'nowrap'}}>
             {line.qty} ×
           </Box>
-          <Row wrap sx={{flex: 1}}>
-            <ProductLabel of={line} to={`/products/${line.productId}`} />
+          <ProductLabel of={line} to={`/products/${line.productId}`}>
             {line.requiresPrescription && <Tag tone="warning">{t('products.prescription')}</Tag>}
             {line.freeQty > 0 && (
               <Tag tone="club" icon={Gift}>
                 {t('orders.free', {qty: line.freeQty})}
               </Tag>
             )}
-          </Row>
-          <b>{money(line.qty * line.unitPriceCents)}</b>
+          </ProductLabel>
+          <Box component="b" sx={{ml: 'auto'}}>
+            {money(line.qty * line.unitPriceCents)}
+          </Box>
         </Row>
       ))}
       <Divider />
@@ -129,6 +131,7 @@ export const OrderPage = (): ReactNode => {
             </>
           }>
           <OrderNotices order={order} />
+          <OrderProgress status={order.status} />
           <Columns fitsTablet aside={<Aside order={order} />}>
             <LinesPanel order={order} />
             <TrackingPanel order={order} />

@@ -1,33 +1,31 @@
-import {Box, type Theme} from '@mui/material';
+import type {Theme} from '@mui/material';
 import type {AdminOrder} from '@patli/domain/api';
-import type {ReactNode} from 'react';
+import type {MouseEvent, ReactNode} from 'react';
 import {DataTable} from 'react-admin';
 import {WATCH_LATENESS} from '../../api/queries';
 import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
 import {ListPage} from '../../lists/ListPage';
+import {desktopOnlySx, Table} from '../../lists/Table';
 import {useUsualBranch} from '../../session/usualBranch';
 import {Lines} from '../../ui/Lines';
 import {AdvanceButton} from './AdvanceButton';
 import {BulkActions} from './BulkActions';
-import {promiseOf, recipientOf} from './orderFacts';
+import {recipientOf} from './orderFacts';
 import {OrderTags} from './OrderTags';
+import {PromisedTime} from './PromisedTime';
 import {QueueFilters} from './QueueFilters';
 import {QUEUE_VIEWS} from './queueViews';
+import {SelectOrderCheckbox, SelectPageCheckbox} from './SelectionCheckboxes';
 
 const Column = DataTable.Col<AdminOrder>;
+
+/** Keeps a click in a cell of controls from opening the row's order. */
+const preventRowClick = (event: MouseEvent): void => event.stopPropagation();
 
 export const OrderQueue = (): ReactNode => {
   const t = useText();
   const format = useFormat();
-  const promise = (order: AdminOrder): ReactNode => {
-    const {day, time} = promiseOf(order, format) ?? {time: '—'};
-    return (
-      <Box sx={{color: order.isLate ? 'error.main' : undefined}}>
-        <Lines noWrap main={time} detail={day} />
-      </Box>
-    );
-  };
 
   return (
     <ListPage
@@ -36,9 +34,13 @@ export const OrderQueue = (): ReactNode => {
       branchId={useUsualBranch()}
       scope={QUEUE_VIEWS.open.filter}
       {...WATCH_LATENESS}>
-      <DataTable<AdminOrder>
-        bulkActionsToolbar={<></>}
-        rowSx={order => (order.isLate ? lateRowSx : {})}>
+      <Table<AdminOrder> rowSx={order => (order.isLate ? lateRowSx : {})}>
+        <Column
+          padding="checkbox"
+          label={<SelectPageCheckbox />}
+          render={order => <SelectOrderCheckbox order={order} />}
+          onClick={preventRowClick}
+        />
         <Column
           source="folio"
           render={order => (
@@ -50,7 +52,7 @@ export const OrderQueue = (): ReactNode => {
             />
           )}
         />
-        <Column source="promisedAt" render={promise} />
+        <Column source="promisedAt" render={order => <PromisedTime order={order} />} />
         <Column
           source="customer"
           disableSort
@@ -64,6 +66,7 @@ export const OrderQueue = (): ReactNode => {
         <Column source="status" render={order => <OrderTags order={order} />} />
         <Column
           source="totalCents"
+          sx={desktopOnlySx}
           align="right"
           render={order => (
             <Lines
@@ -77,9 +80,12 @@ export const OrderQueue = (): ReactNode => {
           source="nextStep"
           align="right"
           disableSort
-          render={order => <AdvanceButton order={order} variant="outlined" size="small" />}
+          render={order => (
+            <AdvanceButton order={order} variant="outlined" size="small" fullWidth />
+          )}
+          onClick={preventRowClick}
         />
-      </DataTable>
+      </Table>
     </ListPage>
   );
 };

@@ -31,13 +31,13 @@ export const TrackingPanel = ({
     <Panel title={t('orders.tracking')}>
       {isOpen ? (
         <SchemaForm schema={trackingSchema} defaultValues={tracking ?? {}} onSubmit={save}>
-          <Row gap={1.5}>
-            <TextInput source="carrier" />
-            <TextInput source="number" />
-            <Button type="submit" variant="outlined" sx={{mt: 0.5}}>
-              {t('orders.saveTracking')}
-            </Button>
+          <Row gap={1.5} sx={{alignItems: 'start'}}>
+            <TextInput source="carrier" sx={{flex: 2}} />
+            <TextInput source="number" sx={{flex: 3}} />
           </Row>
+          <Button type="submit" variant="outlined">
+            {t('orders.saveTracking')}
+          </Button>
         </SchemaForm>
       ) : (
         <Lines main={tracking?.number} detail={tracking?.carrier} />

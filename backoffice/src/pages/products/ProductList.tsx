@@ -6,7 +6,7 @@ import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
 import {ActiveFilter, ChoiceFilter, SearchFilter} from '../../lists/filters';
 import {ListPage} from '../../lists/ListPage';
-import {Table} from '../../lists/Table';
+import {desktopOnlySx, Table} from '../../lists/Table';
 import {ProductLabel} from '../../ui/ProductLabel';
 import {Row} from '../../ui/Row';
 import {ActiveTag, Tag} from '../../ui/Tag';
@@ -42,7 +42,7 @@ export const ProductList = (): ReactNode => {
           source="name"
           render={product => <ProductLabel of={product} to={`/products/${product.id}`} />}
         />
-        <Column source="brand" />
+        <Column source="brand" sx={desktopOnlySx} />
         <Column source="category" render={({category}) => t(`choices.category.${category}`)} />
         <Column
           source="priceCents"

@@ -11,7 +11,12 @@ export const RewardRuleForm = (): ReactNode => (
       <ProductInput />
       <NumberInput source="buyQty" min={1} />
       <NumberInput source="freeQty" min={1} />
-      <BooleanInput source="active" helperText="reward-rules.activeHint" {...WIDE} />
+      <BooleanInput
+        source="active"
+        label="common.active.feminine"
+        helperText="reward-rules.activeHint"
+        {...WIDE}
+      />
     </Fields>
   </RecordPage>
 );

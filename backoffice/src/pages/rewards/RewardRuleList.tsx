@@ -38,7 +38,7 @@ export const RewardRuleList = (): ReactNode => {
         <Column
           source="active"
           label="fields.status"
-          render={({active}) => <ActiveTag active={active} />}
+          render={({active}) => <ActiveTag active={active} gender="feminine" />}
         />
       </Table>
     </ListPage>

@@ -5,6 +5,7 @@ import {NumberInput, TextInput} from 'react-admin';
 import {z} from 'zod';
 import {shopToday} from '../../api/http';
 import {useBranches} from '../../api/queries';
+import {CalendarDateInput} from '../../forms/CalendarDateInput';
 import {BranchInput} from '../../forms/choiceInputs';
 import {Fields} from '../../forms/FormParts';
 import {RecordPage, useListFilters} from '../../forms/RecordPage';
@@ -32,7 +33,7 @@ export const SlotForm = (): ReactNode => {
     <RecordPage schema={schema} defaults={{date: shopToday(), ...useListFilters()}} toBody={toBody}>
       <Fields title="slots.one">
         <BranchInput />
-        <TextInput source="date" type="date" />
+        <CalendarDateInput source="date" />
         <TextInput source="start" type="time" helperText="slots.branchTime" />
         <TextInput source="end" type="time" />
         <NumberInput source="capacity" min={0} />

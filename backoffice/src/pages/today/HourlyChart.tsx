@@ -8,6 +8,9 @@ import {joinFacts, Lines} from '../../ui/Lines';
 
 export type Measure = 'salesCents' | 'orders';
 
+/** The chart starts at this hour, or at an earlier one that has orders. */
+const DEFAULT_FIRST_HOUR = 6;
+
 export const HourlyChart = ({
   hours,
   measure,
@@ -21,7 +24,9 @@ export const HourlyChart = ({
   const fillId = useId();
   const axis = {axisLine: false, tickLine: false, tick: {fill: colors.secondary, fontSize: 12}};
 
-  const describe = ({label}: {label?: string | number}): ReactNode => {
+  const firstIndex = hours.findIndex(({hour, orders}) => orders > 0 || hour === DEFAULT_FIRST_HOUR);
+
+  const renderTooltip = ({label}: {label?: string | number}): ReactNode => {
     const row = hours.find(({hour}) => hour === label);
     return (
       row && (
@@ -40,7 +45,7 @@ export const HourlyChart = ({
       responsive
       width="100%"
       height="100%"
-      data={hours}
+      data={hours.slice(firstIndex)}
       aria-label={t('today.byHour')}
       margin={{top: 8}}>
       <linearGradient id={fillId} x2="0" y2="1">
@@ -52,13 +57,14 @@ export const HourlyChart = ({
       <YAxis
         {...axis}
         width="auto"
+        tickCount={6}
         niceTicks="snap125"
         allowDecimals={false}
         tickFormatter={value =>
           measure === 'orders' ? number(value) : money(value).replace(/\.00$/, '')
         }
       />
-      <Tooltip cursor={{fill: colors.field}} content={describe} isAnimationActive={false} />
+      <Tooltip cursor={{fill: colors.field}} content={renderTooltip} isAnimationActive={false} />
       <Bar dataKey={measure} fill={`url(#${fillId})`} radius={6} isAnimationActive={false} />
     </BarChart>
   );

@@ -29,7 +29,8 @@ import {PeriodStepper} from '../../ui/PeriodStepper';
 import {BranchPicker} from '../../ui/Picker';
 import {Row} from '../../ui/Row';
 import {QUEUE_VIEWS, type QueueViewName} from '../orders/queueViews';
-import {HourlyPanel, LowStockPanel, PaymentsPanel} from './TodayPanels';
+import {LowStockPanel} from './LowStockPanel';
+import {HourlyPanel, PaymentsPanel} from './TodayPanels';
 
 type TodayProps = {today: Today; queueLink: (view: QueueViewName) => string};
 type FigureProps = {icon: LucideIcon; hue: Hue; label: string; value: string; detail: string};
@@ -78,14 +79,18 @@ const Figures = ({
         hue="violet"
         label={t('orders.title')}
         value={number(orders)}
-        detail={t('today.cancelled', {smart_count: cancelled})}
+        detail={t(cancelled > 0 ? 'today.cancelled' : 'today.noneCancelled', {
+          smart_count: cancelled,
+        })}
       />
       <Figure
         icon={CircleCheck}
         hue="teal"
         label={t('today.onTime')}
         value={onTimeShare === null ? '—' : `${Math.round(onTimeShare * 100)}%`}
-        detail={t('today.delivered', {smart_count: delivered})}
+        detail={t(delivered > 0 ? 'today.delivered' : 'today.noneDelivered', {
+          smart_count: delivered,
+        })}
       />
     </Row>
   );

@@ -1,22 +1,17 @@
-import {Box, Button, LinearProgress, Stack, Typography} from '@mui/material';
+import {Box, LinearProgress, Stack} from '@mui/material';
 import type {Today} from '@patli/domain/api';
 import {ChartColumn} from 'lucide-react';
 import {lazy, type ReactNode, Suspense, useState} from 'react';
-import {Link} from 'react-router-dom';
 import {useFormat} from '../../i18n/useFormat';
 import {useText} from '../../i18n/useText';
-import {filteredList} from '../../lists/useFilter';
 import {EmptyState} from '../../ui/EmptyState';
-import {joinFacts, Lines} from '../../ui/Lines';
+import {Lines} from '../../ui/Lines';
 import {Panel} from '../../ui/Panel';
 import {Pills} from '../../ui/Pills';
 import {Row} from '../../ui/Row';
-import {AvailableTag} from '../stock/AvailableTag';
 import type {Measure} from './HourlyChart';
 
 const HourlyChart = lazy(async () => ({default: (await import('./HourlyChart')).HourlyChart}));
-
-const LOW_STOCK_ROWS = 6;
 
 export const HourlyPanel = ({today}: {today: Today}): ReactNode => {
   const t = useText();
@@ -65,42 +60,6 @@ export const PaymentsPanel = ({today}: {today: Today}): ReactNode => {
           />
         </Stack>
       ))}
-    </Panel>
-  );
-};
-
-export const LowStockPanel = ({today, branchId}: {today: Today; branchId?: string}): ReactNode => {
-  const t = useText();
-  const products = [...Map.groupBy(today.lowStock, row => row.productId).values()];
-  return (
-    <Panel
-      title={t('stock.low')}
-      action={
-        <Button component={Link} to={filteredList('stock', {low: 'true', branchId})} size="small">
-          {t('common.seeAll')}
-        </Button>
-      }>
-      {today.lowStock.length === 0 && (
-        <Typography color="textSecondary">{t('today.wellStocked')}</Typography>
-      )}
-      {products.slice(0, LOW_STOCK_ROWS).map(
-        ([row, ...others]) =>
-          row && (
-            <Row key={row.productId} spread>
-              <Lines
-                main={row.name}
-                detail={joinFacts(
-                  row.sku,
-                  others.length > 0
-                    ? t('today.andOthers', {branch: row.branchName, count: others.length})
-                    : row.branchName,
-                )}
-                to={`/products/${row.productId}`}
-              />
-              <AvailableTag available={row.availableQty} />
-            </Row>
-          ),
-      )}
     </Panel>
   );
 };
