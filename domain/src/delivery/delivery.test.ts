@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {HOUR_MS, WEEKDAYS, weekOf} from '../time.ts';
-import {openState} from './hours.ts';
+import {findNextOpening, openState} from './hours.ts';
 import {isAsapOffered, nationalPromise, nextAsapChange} from './promise.ts';
 import {bookableSlots} from './slots.ts';
 
@@ -11,6 +11,22 @@ const daily = (open, close, timeZone = 'America/Mexico_City') => ({
 });
 // 7 January 2027 is a Thursday.
 const at = (day, clock) => Date.parse(`2027-01-${day}T${clock}:00-06:00`);
+
+describe('findNextOpening', () => {
+  test.each([
+    ['07:00', at('07', '08:00')],
+    ['21:45', at('08', '08:00')],
+    ['23:00', at('08', '08:00')],
+  ])('a day branch at %s', (time, expectedOpening) => {
+    expect(findNextOpening(daily('08:00', '22:00'), at('07', time))).toBe(expectedOpening);
+  });
+
+  test('returns null for a branch with no hours', () => {
+    expect(
+      findNextOpening({hours: {}, timeZone: 'America/Mexico_City'}, at('07', '12:00')),
+    ).toBeNull();
+  });
+});
 
 describe('opening hours', () => {
   test.each([

@@ -38,3 +38,7 @@ export const openState = (schedule: Schedule, now: number): OpenState => {
   if (!next || next.start > now) return {isOpen: false, opensAt: next?.start ?? null};
   return {isOpen: true, closesAt: next.end - now > DAY_MS ? null : next.end};
 };
+
+/** The first instant after `now` at which the branch opens, or null if there is none within a week. */
+export const findNextOpening = (schedule: Schedule, now: number): number | null =>
+  openIntervals(schedule, now, 7).find(interval => interval.start > now)?.start ?? null;

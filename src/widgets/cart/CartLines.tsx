@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {space} from '../../shared/theme/metrics';
 import {Card, Divider} from '../../shared/ui/Card';
+import {ClosedBranchNotice} from '../destination/ClosedBranchNotice';
 import {DestinationNotice} from '../destination/DestinationNotice';
 import {PrescriptionNotice} from '../orders/PrescriptionNotice';
 import {UnpaidOrderNotice} from '../orders/UnpaidOrderNotice';
@@ -20,6 +21,7 @@ export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
       <View style={styles.delivery}>
         <UnpaidOrderNotice />
         <DestinationNotice />
+        <ClosedBranchNotice />
         {cart.zoneType === 'national' && cart.isComplete && (
           <NationalProgress blockers={cart.blockers} />
         )}

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOpenProduct} from '../../features/api/productsApi';
 import {usePrice} from '../../features/catalogue/usePrice';
-import {describeProblem} from '../../features/localisation/describeError';
 import {createStyles} from '../../shared/theme/createStyles';
 import {radius, space} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -17,6 +16,7 @@ import {HeartButton} from './HeartButton';
 import {ProductName} from './ProductName';
 import {ProductPicture} from './ProductPicture';
 import {ClubPriceLabel, SavingBadge} from './ProductPrice';
+import {SaleProblemLabel} from './SaleProblemLabel';
 
 type ProductCardProps = {
   product: Product;
@@ -42,11 +42,7 @@ export const ProductCard = memo(({product, isStacked = false}: ProductCardProps)
               {t('prescription')}
             </AppText>
           )}
-          {problem && (
-            <AppText variant="meta" weight="semibold" color="error">
-              {describeProblem(problem)}
-            </AppText>
-          )}
+          {(problem || product.expressOnly) && <SaleProblemLabel product={product} />}
         </View>
         <View style={styles.saving}>
           <SavingBadge percent={price.percent} />

@@ -18,6 +18,7 @@ import {Badge} from '../../shared/ui/Badge';
 import {Card} from '../../shared/ui/Card';
 import {Icon} from '../../shared/ui/Icon';
 import {Notice} from '../../shared/ui/Notice';
+import {ClosedBranchNotice} from '../destination/ClosedBranchNotice';
 import {ProductPrice} from '../product/ProductPrice';
 import {BrandLink} from './BrandLink';
 import {ClubNotices} from './ClubNotices';
@@ -73,6 +74,7 @@ export const ProductSummary = ({product}: {product: Product}): ReactNode => {
       </View>
       <View style={styles.notices}>
         <StockNotice product={product} />
+        <ClosedBranchNotice />
         {requiresPrescription && (
           <Notice
             stacked
