@@ -65,7 +65,7 @@ test("a slot picked by date is ordered, and shown in the branch's time", async (
   await picker.getByRole('button', {name: 'OK'}).click();
   await option(app, /^11:00/).click();
   await app.button('Reserve Saturday, 11:00 – 12:00').click();
-  await expect(app.text(/Held for you for \d+:\d\d/)).toBeVisible();
+  await expect(app.text(/Held for you: \d+:\d\d/)).toBeVisible();
   await choosePayment(app);
   await placeOrder(app);
 

@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@patli/domain';
 import {expectStatus, openOrder} from '../support/checkoutScreen.ts';
 import {expect, NATIONAL_ADDRESS} from '../support/fixtures.ts';
-import {failRequests, stallRequests} from '../support/network.ts';
+import {failRequests, stallRequests, stubResponse} from '../support/network.ts';
 import {test} from './support/capture.ts';
 import {createRewardedMember, getOrderableLines, getSampleLines} from './support/sampleCart.ts';
 
@@ -92,6 +92,18 @@ test('Order cancelled and refunded', async ({app, shop, capture}) => {
   await openOrder(app, order);
   await expect(app.text('MXN 610 refunded')).toBeVisible();
   await capture('order-refunded');
+});
+
+test('Order with a refund under way', async ({app, page, shop, capture}) => {
+  const {customer, order} = await createOrder(shop, {paymentMethod: 'card_online'});
+  await customer.pay(order);
+  // The refund job runs after this response, which therefore still has the refund pending.
+  const cancelledOrder = await customer.post(`/orders/${order.id}/cancel`);
+  await stubResponse(page, `**/orders/${order.id}`, {json: cancelledOrder});
+  await app.open({as: customer});
+  await openOrder(app, order);
+  await expect(app.text('Refund of MXN 610 under way')).toBeVisible();
+  await capture('order-refund-pending');
 });
 
 test('Order delivered last week, and its reorder sheet', async ({app, shop, capture}) => {

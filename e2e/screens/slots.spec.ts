@@ -6,18 +6,19 @@ import {test} from './support/capture.ts';
 import {getSampleLines} from './support/sampleCart.ts';
 
 const SLOTS_URL = '**/slots?*';
-// No other spec books slots on the day after this one.
-const MONDAY_NOON = '2027-01-04T18:00:00.000Z';
+// A branch with office hours, at which no other spec books slots.
+const POSTCODE = '05348';
 
-const openDeliveryStep = async (app, shop, address = EXPRESS_ADDRESS) => {
+const openDeliveryStep = async (app, shop, postcode = POSTCODE) => {
+  const address = {...EXPRESS_ADDRESS, postcode};
   await app.open({as: await shop.customer({address, cart: await getSampleLines(shop)})});
   await toDelivery(app);
 };
 
-/** Sets the capacity of Tuesday's slot at `time` (HH:mm) to 1, and returns the slot. */
+/** Sets the capacity of tomorrow's slot at `time` (HH:mm) to 1, and returns the slot. */
 const limitSlot = async (shop, time: string) => {
-  const start = new Date(`2027-01-05T${time}:00-06:00`).toISOString();
-  const {items} = await shop.guest.get('/slots', {postcode: EXPRESS_ADDRESS.postcode});
+  const start = new Date(`2027-01-08T${time}:00-06:00`).toISOString();
+  const {items} = await shop.guest.get('/slots', {postcode: POSTCODE});
   const {id} = items.find(slot => slot.start === start);
   return shop.operator.patch(`/admin/slots/${id}`, {capacity: 1});
 };
@@ -28,7 +29,6 @@ const fillSlot = async (shop, time: string) => {
 };
 
 test('Slot sheet with a full slot, then a hold', async ({app, shop, capture}) => {
-  await shop.setClock(MONDAY_NOON);
   await fillSlot(shop, '09:00');
   await limitSlot(shop, '14:00');
   await openDeliveryStep(app, shop);
@@ -41,7 +41,6 @@ test('Slot sheet with a full slot, then a hold', async ({app, shop, capture}) =>
 });
 
 test('Slot sheet after a lost race', async ({app, shop, capture}) => {
-  await shop.setClock(MONDAY_NOON);
   await openDeliveryStep(app, shop);
   await pickSlot(app, 'Tomorrow', '12:00');
   await fillSlot(shop, '12:00');
@@ -51,7 +50,6 @@ test('Slot sheet after a lost race', async ({app, shop, capture}) => {
 });
 
 test('Review with an expired hold', async ({app, shop, capture}) => {
-  await shop.setClock(MONDAY_NOON);
   await openDeliveryStep(app, shop);
   await pickSlot(app, 'Tomorrow', '16:00');
   await app.button('Reserve').click();
@@ -64,7 +62,7 @@ test('Review with an expired hold', async ({app, shop, capture}) => {
 
 test('Delivery from a closed branch', async ({app, shop, capture}) => {
   await shop.setClock('2027-01-08T05:30:00.000Z');
-  await openDeliveryStep(app, shop, {...EXPRESS_ADDRESS, postcode: '03100'});
+  await openDeliveryStep(app, shop, '03100');
   await expect(app.text('First free slot')).toBeVisible();
   await capture('checkout-delivery-closed');
 });

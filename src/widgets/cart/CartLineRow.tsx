@@ -49,7 +49,7 @@ export const CartLineRow = memo((item: CartItem) => {
 }, areProductPropsEqual);
 
 const useStyles = createStyles(({isLargeText}) => ({
-  line: {paddingHorizontal: space.gutter, paddingTop: 10, paddingBottom: space.sm},
+  line: {paddingHorizontal: space.gutter, paddingVertical: space.sm},
   product: {minHeight: 44, flexDirection: 'row', gap: space.gutter},
   // The picture hangs down beside the price, except where large text needs the whole width.
   picture: isLargeText ? {marginBottom: space.sm} : {marginTop: space.sm, marginBottom: -32},
