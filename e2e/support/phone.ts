@@ -11,9 +11,9 @@ export const createPhone = (page: Page, apiUrl: string) => {
     page,
     tab,
 
-    /** Starts the app as a guest, or `as` someone who signed in on this phone earlier. */
-    open: async ({as = null, language = null, textScale = 1} = {}) => {
-      const saved = {};
+    /** Starts the app as a guest, or `as` someone who signed in earlier. `storage` presets stored entries. */
+    open: async ({as = null, language = null, textScale = 1, storage = {}} = {}) => {
+      const saved = {...storage};
       const slice = state => JSON.stringify({version: 1, state});
       if (language) saved['patli.preferences'] = slice({language});
       if (as) {
