@@ -26,7 +26,12 @@ export const priceListing = (
   const sortByUnitPrice = (source: string): string =>
     `SELECT id, ${unitPriceSql(context)} AS key FROM ${source} p ${orderAndLimit}`;
 
-  // PostgreSQL runs only the branch whose condition holds.
+  if (match.isNarrow || (query.onOffer && !match.isBroad)) {
+    const ordered = sortByUnitPrice('hits');
+    return {shared: [`hits AS (${matches})`], ordered, counted: 'SELECT FROM hits', cap};
+  }
+
+  // Common words may still have few matches together. PostgreSQL runs only the branch that applies.
   const hasFewMatches = `(SELECT count(*) FROM hits) <= ${cap}`;
   const createListing = (shared: string[], manyMatchesSql: string): Listing => ({
     shared: [`hits AS (${matches} LIMIT ${cap + 1})`, ...shared],
@@ -35,8 +40,6 @@ export const priceListing = (
     counted: 'SELECT FROM hits',
     cap,
   });
-
-  if (query.onOffer && !match.isBroad) return createListing([], sortByUnitPrice(`(${matches})`));
 
   const byListPrice = `by_list_price AS MATERIALIZED (${buildListPriceOrderSql(context, query, match)})`;
   const scope = `p.search @@ ${bind(match.keep, 'tsquery')}`;

@@ -4,6 +4,10 @@ import {MARK, phraseLexeme} from './lexemes.ts';
 /** A word that starts more catalogue words than this is searched as a prefix, not as their list. */
 export const MAX_COMPLETIONS = 24;
 
+/** How many completions of a word are read from the vocabulary. */
+export const COMPLETION_FETCH_LIMIT = 2 * MAX_COMPLETIONS;
+
+const NARROW = 1000;
 const BROAD = 3500;
 
 /** Two tsqueries: `seek` goes to the index, and `keep` is tested on the rows that it returns. */
@@ -12,6 +16,8 @@ export type Probe = {seek: string; keep: string};
 export type TextMatch = Probe & {
   /** The matches again, split into groups from the most relevant to the least. */
   tiers: Probe[];
+  /** Some word is known to be in so few products that reading them all is cheap. */
+  isNarrow: boolean;
   /** Every word is one that thousands of products may have. */
   isBroad: boolean;
   /** The index reads every entry under a prefix, however narrow the rest of the query is. */
@@ -37,6 +43,9 @@ const asWordStart: Reading = (term, mark) =>
 const usesOf = ({whole, longer}: SearchTerm): number =>
   [...whole, ...longer].reduce((sum, {uses}) => sum + uses, 0);
 
+const isNarrowTerm = (term: SearchTerm): boolean =>
+  term.whole.length + term.longer.length < COMPLETION_FETCH_LIMIT && usesOf(term) <= NARROW;
+
 /** Beside a word this many times rarer, a word is cheaper to test on rows than to look up. */
 const TOO_COMMON = 40;
 
@@ -47,7 +56,7 @@ const MAX_ROWS_PER_TIER = 200;
 export const matchLexemes = (lexemes: string[]): TextMatch => {
   const query = lexemes.map(quoted).join('&');
   const probe = {seek: query, keep: query};
-  return {...probe, tiers: [probe], isBroad: false, seeksPrefix: false};
+  return {...probe, tiers: [probe], isNarrow: false, isBroad: false, seeksPrefix: false};
 };
 
 /** Products that have all the `terms` of `query`, and all the `required` lexemes. */
@@ -86,5 +95,11 @@ export const matchTerms = (query: string, terms: SearchTerm[], required: string[
     seek,
     keep: [keep, ...ranked.slice(0, index).map(earlier => `!(${earlier.keep})`)].join('&'),
   }));
-  return {tiers, isBroad: rarest > BROAD, seeksPrefix, ...everything};
+  return {
+    tiers,
+    isNarrow: terms.some(isNarrowTerm),
+    isBroad: rarest > BROAD,
+    seeksPrefix,
+    ...everything,
+  };
 };

@@ -11,7 +11,7 @@ import {
 } from '@patli/domain';
 import {createBatchLoader} from '../database/batchLoader.ts';
 import {Database, statement} from '../database/database.service.ts';
-import {MAX_COMPLETIONS} from './textMatch.ts';
+import {COMPLETION_FETCH_LIMIT, MAX_COMPLETIONS} from './textMatch.ts';
 
 // One row for each typed word, in order. "{" sorts just after "z". Similar words are fetched only
 // for a word that starts no known one.
@@ -19,7 +19,7 @@ const CANDIDATE_WORDS = statement<{candidates: KnownWord[]}>(`
   SELECT to_json(ARRAY(
     WITH completions AS (
       SELECT word, uses FROM search_words WHERE word >= typed.prefix AND word < typed.prefix || '{'
-      ORDER BY word LIMIT ${MAX_COMPLETIONS * 2})
+      ORDER BY word LIMIT ${COMPLETION_FETCH_LIMIT})
     SELECT candidate FROM (
       SELECT word, uses FROM search_words WHERE word = ANY (typed.meanings)
       UNION SELECT * FROM completions
