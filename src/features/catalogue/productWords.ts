@@ -39,6 +39,8 @@ export const formatProductDetail = (
   return parts.flatMap(part => (part ? capitalise(part) : [])).join(DETAIL_SEPARATOR);
 };
 
-/** Keeps "500 mg" on one line. */
+/** Keeps "500 mg" and "FPS 50" on one line each. */
 export const bindUnits = (text: string): string =>
-  text.replace(/(\d) (?=(mg|mcg|ml|g|ui)(\s|[,/]|$))/gi, '$1\u00A0');
+  text
+    .replace(/(\d) (?=(mg|mcg|ml|g|ui)(\s|[,/]|$))/gi, '$1\u00A0')
+    .replace(/\bFPS (?=\d)/g, 'FPS\u00A0');

@@ -7,6 +7,7 @@ import {useOrders} from '../../features/api/ordersApi';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {useIsSignedIn} from '../../features/session/useUser';
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {FlashListCell} from '../../shared/ui/FlashListCell';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {OrderCard} from '../../widgets/orders/OrderCard';
@@ -29,6 +30,7 @@ export const OrdersScreen = ({navigation}: ScreenProps<'Orders'>): ReactNode => 
       <FlashList
         data={orders}
         keyExtractor={order => order.id}
+        CellRendererComponent={FlashListCell}
         renderItem={renderOrder}
         maintainVisibleContentPosition={{disabled: true}}
         showsVerticalScrollIndicator={false}

@@ -8,6 +8,7 @@ import {overviewOf, placeBranches, type PlacedBranch} from '../../features/branc
 import type {Whereabouts} from '../../features/branches/useWhereabouts';
 import {useDevice} from '../../shared/native/DeviceContext';
 import {space} from '../../shared/theme/metrics';
+import {FlashListCell} from '../../shared/ui/FlashListCell';
 import {useBottomInset} from '../../shared/ui/useBottomInset';
 import {useHandOff} from '../contact/useHandOff';
 import {usePullToRefresh} from '../status/usePullToRefresh';
@@ -76,6 +77,7 @@ export const BranchFinder = ({
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={{paddingBottom: space.md + useBottomInset()}}
         ListHeaderComponent={<OriginNotice whereabouts={whereabouts} onChange={onChangeOrigin} />}
+        CellRendererComponent={FlashListCell}
         renderItem={({item}) => (
           <BranchCard
             branch={item}

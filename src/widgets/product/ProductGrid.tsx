@@ -4,6 +4,7 @@ import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-
 import {type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef} from 'react';
 import type {ScrollViewProps} from 'react-native';
 import type {ProductList} from '../../features/api/productPages';
+import {FlashListCell} from '../../shared/ui/FlashListCell';
 import {QueryState} from '../status/QueryState';
 import {usePullToRefresh} from '../status/usePullToRefresh';
 import {useCardLayout} from './cardLayout';
@@ -63,6 +64,7 @@ export const ProductGrid = ({list, header, empty, ...scroll}: ProductGridProps):
       testID="product-grid"
       data={rows}
       keyExtractor={getRowKey}
+      CellRendererComponent={FlashListCell}
       renderItem={renderRow}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"

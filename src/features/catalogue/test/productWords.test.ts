@@ -32,3 +32,7 @@ test('a number stays with its unit', () => {
     'Jarabe 160\u00A0mg/5\u00A0ml y 20 gotas',
   );
 });
+
+test('a sun protection factor stays with its number', () => {
+  expect(bindUnits('Protector solar FPS 50+')).toBe('Protector solar FPS\u00A050+');
+});
