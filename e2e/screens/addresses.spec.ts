@@ -45,7 +45,9 @@ test('Addresses after the session expired', async ({app, page, shop, capture}) =
   await press(page, 'Delete Casa');
   await expireDuring(app, '**/addresses/*');
   await press(page, 'Delete address');
-  await expect(app.heading('Good to see you')).toBeVisible();
+  await expect(app.text('Sign in again')).toBeVisible();
+  await capture('sign-in-session-expired');
+
   await press(page, 'Back');
   await expect(app.heading('Your session has ended')).toBeVisible();
   await capture('addresses-session-expired');
@@ -68,4 +70,14 @@ test('The address form with validation errors', async ({app, page, shop, capture
   await press(page, 'Save address');
   await expect(page.getByRole('alert')).toHaveCount(6);
   await capture('address-form-errors', {scrollFraction: 0.1});
+});
+
+test('The address form when saving fails offline', async ({app, page, shop, capture}) => {
+  await openAddresses(app, await shop.customer());
+  await press(page, 'Edit Casa');
+  await app.goOffline();
+  await fill(page, {Postcode: '03100', Neighbourhood: 'Del Valle'});
+  await press(page, 'Save address');
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await capture('address-form-offline', {scrollFraction: 0});
 });

@@ -19,6 +19,14 @@ test('Club Patli for a guest', async ({app, capture}) => {
   await capture('club-guest-end', {scrollFraction: 1});
 });
 
+test('Club Patli for a customer whose Join failed', async ({app, page, shop, capture}) => {
+  await failRequests(page, '**/membership');
+  await openClub(app, await shop.customer());
+  await press(page, 'Join for free');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('club-join-error');
+});
+
 test('Club Patli for a new member', async ({app, shop, capture}) => {
   await openClub(app, await shop.customer({member: true}));
   await expect(app.text('Start a stamp card')).toBeVisible();
@@ -45,6 +53,22 @@ test('Club Patli for a member with rewards, with the leave sheet', async ({
   await capture('club-leave');
 });
 
+test('Club Patli with a 90-character product name', async ({app, shop, capture}) => {
+  const {name, presentation} = await shop.seeded('1027');
+  const product = await shop.product({name, presentation, category: 'medicine'});
+  await shop.rewardRule(product, {buyQty: 8});
+  const member = await shop.customer({member: true});
+  await shop.advanceOrder(await member.order([line(product, 13)]), 'delivered');
+  try {
+    await openClub(app, member);
+    await expect(app.text('5 of 8 bought')).toBeVisible();
+    await capture('club-long-name', {scrollFraction: 0.3});
+  } finally {
+    // Other tests of this worker search for the seeded product of the same name.
+    await shop.operator.patch(`/admin/products/${product.id}`, {active: false});
+  }
+});
+
 test('Club Patli while it loads', async ({app, page, shop, capture}) => {
   await stallRequests(page, CLUB_URLS);
   await openClub(app, await shop.customer({member: true}));
@@ -59,5 +83,6 @@ test('Club Patli when it fails to load, online and offline', async ({app, page, 
   await capture('club-error');
 
   await app.goOffline();
+  await expect(app.text('when the connection is back')).toHaveCount(2);
   await capture('club-offline');
 });

@@ -47,9 +47,13 @@ test('Help while the contacts load', async ({app, page, capture}) => {
   await capture('help-loading');
 });
 
-test('Help when the contacts fail to load', async ({app, page, capture}) => {
+test('Help when the contacts fail to load, online and offline', async ({app, page, capture}) => {
   await failRequests(page, '**/settings');
   await openHelp(app);
   await expect(app.button('Retry')).toBeVisible();
   await capture('help-error');
+
+  await app.goOffline();
+  await expect(app.text('when the connection is back')).toBeVisible();
+  await capture('help-offline');
 });
