@@ -54,8 +54,8 @@ test('Club Patli for a member with rewards, with the leave sheet', async ({
 });
 
 test('Club Patli with a 90-character product name', async ({app, shop, capture}) => {
-  const {name, presentation} = await shop.seeded('1027');
-  const product = await shop.product({name, presentation, category: 'medicine'});
+  const {name, strength, form, presentation} = await shop.seeded('1027');
+  const product = await shop.product({name, strength, form, presentation, category: 'medicine'});
   await shop.rewardRule(product, {buyQty: 8});
   const member = await shop.customer({member: true});
   await shop.advanceOrder(await member.order([line(product, 13)]), 'delivered');

@@ -14,6 +14,7 @@ import {Notice} from '../../shared/ui/Notice';
 import {Screen} from '../../shared/ui/Screen';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
+import {SectionHeader} from '../../shared/ui/SectionHeader';
 import {MenuCard} from '../../widgets/account/MenuCard';
 import {useHandOff} from '../../widgets/contact/useHandOff';
 import {EmergencyNotice} from '../../widgets/help/EmergencyNotice';
@@ -30,6 +31,7 @@ export const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactNode => {
     <Screen>
       <ScreenHeader title={t('account:help')} />
       <ScreenScroll contentContainerStyle={styles.page}>
+        {!settings.data && !settings.isFetching && <SectionHeader title={t('support.section')} />}
         {!settings.data && <SectionState query={settings} skeleton={<SupportCardSkeleton />} />}
         {supportPhone ? (
           <SupportCard phone={supportPhone} onCall={() => handOff(callTo(supportPhone))} />

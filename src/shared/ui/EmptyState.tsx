@@ -7,7 +7,6 @@ import {useTheme} from '../theme/ThemeProvider';
 import {useAnnouncement} from './announcements';
 import {AppText} from './AppText';
 import {Button} from './Button';
-import {IconBadge} from './IconBadge';
 import {Illustration} from './Illustration';
 import {type Action, TextButton} from './TextButton';
 
@@ -36,13 +35,7 @@ export const EmptyState = ({
   const {isLargeText} = useTheme();
   const content = (
     <View style={[styles.content, isLargeText && styles.compactContent]}>
-      <View style={styles.picture}>
-        {isLargeText ? (
-          <IconBadge glyph={icon} hue={hue} />
-        ) : (
-          <Illustration glyph={icon} hue={hue} />
-        )}
-      </View>
+      <Illustration glyph={icon} hue={hue} />
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -65,6 +58,5 @@ const styles = StyleSheet.create({
   page: {flexGrow: 1, justifyContent: 'center'},
   content: {width: '100%', maxWidth: 360, alignSelf: 'center', gap: space.sm, padding: space.xl},
   compactContent: {padding: space.md},
-  picture: {alignItems: 'center'},
   action: {marginTop: space.gutter},
 });

@@ -13,7 +13,7 @@ export const Illustration = ({glyph, hue}: {glyph: LucideIcon; hue: Hue}): React
   if (isLargeText) {
     return (
       <View style={styles.compact}>
-        <IconBadge glyph={glyph} hue={hue} size={64} />
+        <IconBadge glyph={glyph} hue={hue} />
       </View>
     );
   }

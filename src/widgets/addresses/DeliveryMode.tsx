@@ -37,7 +37,7 @@ export const DeliveryModeNotice = ({postcode}: {postcode: string}): ReactNode =>
     </Shimmer>
   ) : (
     <Notice
-      tone="neutral"
+      tone="warning"
       icon={CloudOff}
       text={t('zoneUnknown')}
       action={{label: t('common:retry'), onPress: refetch}}

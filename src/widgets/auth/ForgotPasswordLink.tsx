@@ -15,7 +15,7 @@ export const ForgotPasswordLink = ({onPress}: {onPress: () => void}): ReactNode 
 
 const useStyles = createStyles(({isLargeText}) => ({
   link: {
-    alignSelf: isLargeText ? 'flex-start' : 'flex-end',
+    alignSelf: isLargeText ? 'center' : 'flex-end',
     marginVertical: isLargeText ? 0 : -space.sm,
     paddingHorizontal: space.xs,
   },

@@ -42,12 +42,14 @@ export const ClubTile = (): ReactNode => {
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
+const useStyles = createStyles(({colors, isDark}) => ({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter,
     padding: space.md,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.track,
     borderRadius: radius.control,
     backgroundColor: colors.night,
     overflow: 'hidden',

@@ -8,8 +8,8 @@ import type {Standing} from '../../features/club/standing';
 import {describeError} from '../../features/localisation/describeError';
 import {showToast} from '../../features/toasts/toasts';
 import {ConfirmSheet} from '../../shared/ui/ConfirmSheet';
-import {Notice} from '../../shared/ui/Notice';
 import {TextButton} from '../../shared/ui/TextButton';
+import {DetailRow} from '../orders/DetailRow';
 
 export const LeaveClub = ({standing: {freeUnits, underWay}}: {standing: Standing}): ReactNode => {
   const {t} = useTranslation('club', {keyPrefix: 'leave'});
@@ -41,9 +41,11 @@ export const LeaveClub = ({standing: {freeUnits, underWay}}: {standing: Standing
         error={error ? describeError(error) : undefined}
         onConfirm={leaveClub}
         onClose={() => setSheetOpen(false)}>
-        {freeUnits > 0 && <Notice tone="club" icon={Gift} text={t('free', {count: freeUnits})} />}
+        {freeUnits > 0 && (
+          <DetailRow icon={Gift} hue="pink" title={t('free', {count: freeUnits})} />
+        )}
         {underWay.length > 0 && (
-          <Notice tone="club" icon={Stamp} text={t('progress', {count: underWay.length})} />
+          <DetailRow icon={Stamp} hue="violet" title={t('progress', {count: underWay.length})} />
         )}
       </ConfirmSheet>
     </>

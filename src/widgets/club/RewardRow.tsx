@@ -42,7 +42,7 @@ export const RewardRow = ({reward}: {reward: Reward}): ReactNode => {
           icon={Gift}
           title={t('product:reward.progress', progress)}
           text={t('progress.toGo', {count: unitsToGo(reward)})}
-          trailing={<RewardStamps {...progress} />}
+          trailing={!isLargeText && <RewardStamps {...progress} />}
         />
       )}
     </Touchable>

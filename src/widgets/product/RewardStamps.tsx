@@ -32,9 +32,9 @@ export const RewardStamps = ({counted, needed}: {counted: number; needed: number
   );
 };
 
-const useStyles = createStyles(({colors, isLargeText}) => ({
-  bar: {minWidth: 96, marginBottom: isLargeText ? space.md : 0},
-  row: {flexDirection: 'row', gap: space.xs, marginBottom: isLargeText ? space.gutter : 0},
+const useStyles = createStyles(({colors}) => ({
+  bar: {minWidth: 96},
+  row: {flexDirection: 'row', gap: space.xs},
   stamp: {
     width: 24,
     height: 24,
