@@ -54,7 +54,7 @@ export const surfaceStyles = ({colors}: Palette): ThemeOptions['components'] => 
   },
   MuiTableRow: {
     styleOverrides: {
-      root: {'&.MuiTableRow-hover:is(:hover, :has(:checked))': {backgroundColor: colors.canvas}},
+      root: {'&.MuiTableRow-hover:is(:hover, :has(:checked))': {backgroundColor: colors.field}},
     },
   },
   MuiTableSortLabel: {

@@ -30,7 +30,7 @@ export const PromisedTime = ({order}: {order: AdminOrder}): ReactNode => {
   const formatCountdown = (): string | undefined => {
     if (!order.promisedAt || !isOpenStatus(order.status)) return undefined;
     const remainingMs = Date.parse(order.promisedAt) - now;
-    const minutes = Math.ceil(Math.abs(remainingMs) / MINUTE_MS);
+    const minutes = Math.max(1, Math.round(Math.abs(remainingMs) / MINUTE_MS));
     if (minutes > MAX_COUNTDOWN_MINUTES) return undefined;
     return t(remainingMs < 0 ? 'orders.minutesAgo' : 'orders.inMinutes', {minutes});
   };
