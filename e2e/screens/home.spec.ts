@@ -21,7 +21,7 @@ test('Home for a member with an open order and past orders', async ({app, page, 
   await expect(page.getByTestId('buy-again')).toBeVisible();
   await addFromCard(app, {name: 'Paracetamol 500 mg'});
   await capture('home-member', {scrollFraction: 0});
-  await capture('home-member-buy-again', {scrollFraction: 0.75});
+  await capture('home-member-buy-again', {scrollFraction: 0.45});
 });
 
 test('Home while the offers load', async ({app, page, capture}) => {
