@@ -13,7 +13,12 @@ export const serveBuiltSite = async (configPath: string, headers = {}) => {
     build: {outDir, emptyOutDir: true},
   } as const;
   await build(config);
-  const site = await preview({...config, preview: {host: '127.0.0.1', port: 0, headers}});
+  // Silent, since Vite's proxy logs a stack trace whenever a page closes with a socket open.
+  const site = await preview({
+    ...config,
+    logLevel: 'silent',
+    preview: {host: '127.0.0.1', port: 0, headers},
+  });
   return {
     url: site.resolvedUrls.local[0],
     close: async () => {
