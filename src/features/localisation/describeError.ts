@@ -1,7 +1,6 @@
-import type {Language, ProblemFacts} from '@patli/domain';
+import {formatMoney, type Language, type ProblemFacts} from '@patli/domain';
 import {ApiError, type ApiErrorCode} from '../api/http/apiError';
 import {i18n} from './i18n';
-import {createFormat} from './useFormat';
 
 /** Words a blocker or a coupon error in the shopper's language. */
 export const describeProblem = ({
@@ -9,10 +8,7 @@ export const describeProblem = ({
   amountCents = 0,
   qty = 0,
 }: ProblemFacts & {code: ApiErrorCode}): string =>
-  i18n.t(`errors:${code}`, {
-    amount: createFormat(i18n.language as Language).money(amountCents),
-    qty,
-  });
+  i18n.t(`errors:${code}`, {amount: formatMoney(amountCents, i18n.language as Language), qty});
 
 /** Words anything that a call may throw. */
 export const describeError = (error: unknown): string =>
