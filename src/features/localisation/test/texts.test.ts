@@ -20,8 +20,7 @@ const codes = Object.keys(SHOP_ERRORS).filter(code => code !== 'idempotency_mism
 test.each(codes)('%s reads in English as the server words it', async code => {
   await i18n.changeLanguage('en');
   const expected = problem(code, {amountCents: 15_000, qty: 2});
-  // The app joins MXN to its amount with a no-break space.
-  expect(describeProblem(expected).replaceAll('\u00A0', ' ')).toBe(expected.message);
+  expect(describeProblem(expected)).toBe(expected.message);
 });
 
 test("an error is worded with its details, and a bug's message is never shown", async () => {
