@@ -153,3 +153,21 @@ test("an address added from the cart becomes the cart's destination", async ({ap
   await fillAddress(page, {Postcode: '22000'});
   await expect(app.text('National shipping to Work, 22000')).toBeVisible();
 });
+
+test('retrying after a lost response saves the address once', async ({app, page, shop}) => {
+  const customer = await shop.customer({address: null});
+  await openAddresses(app, customer);
+  await press(page, 'Add address');
+  await fill(page, {
+    Postcode: '06700',
+    Street: 'Colima',
+    'Exterior no.': '214',
+    Neighbourhood: 'Roma',
+  });
+  await page.route('**/addresses', route => route.fetch().then(() => route.abort()), {times: 1});
+  await press(page, 'Save address');
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await fillAddress(page);
+  expect((await customer.get('/addresses')).items).toMatchObject([{neighbourhood: 'Roma Norte'}]);
+});
