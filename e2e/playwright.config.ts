@@ -1,11 +1,15 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './support/chromium.ts';
+
+/** Each worker runs a browser, a server and a connection pool. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 180_000,
   expect: {timeout: 20_000},
   reporter: 'list',
