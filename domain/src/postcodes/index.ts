@@ -1,3 +1,2 @@
 export * from './distance.ts';
 export * from './locatePostcode.ts';
-export {MEXICAN_STATES, type MexicanState} from './states.ts';

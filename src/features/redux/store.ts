@@ -1,10 +1,4 @@
-import {
-  combineSlices,
-  configureStore,
-  createAction,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import {combineSlices, configureStore, createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {sessionSlice, signedOut} from '../session/sessionSlice';
 import {cartSlice} from './cartSlice';
@@ -36,8 +30,6 @@ const reducer = (state: RootState | undefined, action: UnknownAction): RootState
 };
 
 export const store = configureStore({reducer});
-
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
 
 export const useAppDispatch = useDispatch.withTypes<typeof store.dispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
