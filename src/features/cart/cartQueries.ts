@@ -1,5 +1,6 @@
 import type {QuoteBody} from '@patli/domain/api';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useDeferredValue} from 'react';
 import {fetchQuote} from '../api/cartApi';
 import {queryClient} from '../api/http/queryClient';
 import {usePostcode} from '../destination/useDestination';
@@ -32,12 +33,13 @@ export const useQuoteBody = (): QuoteBody & {postcode: string | null} => ({
   useRewards: useAppSelector(state => state.cart.useRewards),
 });
 
-/** A change to the cart or to the shopper changes the key, which aborts the quote on its way. */
+/** A change to the cart or the user changes `queryKey`, which aborts the pending request. */
 export const useQuoteQuery = (): UseQueryResult<null> => {
-  const body = useQuoteBody();
-  const isMember = useIsMember();
+  const request = {userId: useUserId(), isMember: useIsMember(), body: useQuoteBody()};
+  // Deferred, so that a tap paints before its request is built.
+  const {userId, isMember, body} = useDeferredValue(request);
   return useQuery({
-    queryKey: ['cart', 'quote', useUserId(), isMember, body],
+    queryKey: ['cart', 'quote', userId, isMember, body],
     queryFn: async ({signal}) => {
       const quote = await fetchQuote(body, signal);
       store.dispatch(quoteReceived({quote, postcode: body.postcode}));

@@ -10,6 +10,9 @@ export const useCartSync = (): void => {
   const isDue = useAppSelector(selectHasPendingEdits) && isEnabled && fetchStatus === 'idle';
 
   useEffect(() => {
-    if (isDue) void refetch({cancelRefetch: false});
+    if (!isDue) return;
+    // An effect caused by a tap runs before the paint. The timer moves the request after it.
+    const timer = setTimeout(() => void refetch({cancelRefetch: false}), 0);
+    return () => clearTimeout(timer);
   }, [isDue, dataUpdatedAt, refetch]);
 };

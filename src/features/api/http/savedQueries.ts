@@ -5,7 +5,7 @@ import type {InfiniteData, Query} from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import type {Unsubscribe} from '../../../shared/native/deviceServices';
 import {queryClient} from './queryClient';
@@ -83,24 +83,24 @@ export const restoreQueries = (accountId: string | null): Promise<void> =>
     buster: busterFor(accountId),
   }).catch(() => queryClient.clear());
 
+const isPersisted = ({meta, state}: Query): boolean =>
+  meta?.persist === true && state.data !== undefined;
+
+/** Serialising the cache blocks the UI thread, so it runs only when persisted data changes. */
 export const keepSavingQueries = (accountId: string | null): Unsubscribe => {
   const cache = queryClient.getQueryCache();
-  const stopTrimming = cache.subscribe(event => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    for (const query of browsedQueries().slice(MAX_BROWSED)) cache.remove(query);
+  return cache.subscribe(event => {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (hasNewData) for (const query of browsedQueries().slice(MAX_BROWSED)) cache.remove(query);
+    if ((hasNewData || event.type === 'removed') && isPersisted(event.query)) {
+      void persistQueryClientSave({
+        queryClient,
+        persister,
+        buster: busterFor(accountId),
+        dehydrateOptions: {shouldDehydrateQuery: isPersisted},
+      });
+    }
   });
-  const stopSaving = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    buster: busterFor(accountId),
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({meta, state}) => meta?.persist === true && state.data !== undefined,
-    },
-  });
-  return () => {
-    stopTrimming();
-    stopSaving();
-  };
 };
 
 /** Drops every reply, from memory and from the phone. */
