@@ -8,44 +8,65 @@ import {selectCartCount} from '../../features/redux/cartSlice';
 import {useAppSelector} from '../../features/redux/store';
 import {space} from '../../shared/theme/metrics';
 import {Screen} from '../../shared/ui/Screen';
+import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import {ScreenHeader} from '../../shared/ui/ScreenHeader';
 import {ScreenScroll} from '../../shared/ui/ScreenScroll';
 import {AwaitedLines} from '../../widgets/cart/AwaitedLines';
 import {CartBill} from '../../widgets/cart/CartBill';
 import {CartLines} from '../../widgets/cart/CartLines';
-import {CheckoutFooter} from '../../widgets/cart/CheckoutFooter';
+import {CheckoutButton} from '../../widgets/cart/CheckoutButton';
 import {EmptyCart} from '../../widgets/cart/EmptyCart';
 import {UnclaimedRewards} from '../../widgets/cart/UnclaimedRewards';
 import {UnpaidOrderNotice} from '../../widgets/orders/UnpaidOrderNotice';
 import {usePullToRefresh} from '../../widgets/status/usePullToRefresh';
 
-const refreshOnOpening = (): void => void refreshCart();
+const refreshOnFocus = (): void => void refreshCart();
 
-export const CartScreen = (): ReactNode => {
+const CartHeader = (): ReactNode => {
   const {t} = useTranslation(['cart', 'common']);
-  const cart = usePricedCart();
   const count = useAppSelector(selectCartCount);
-  const hasItems = cart.items.length > 0;
-  useFocusEffect(refreshOnOpening);
+  const hasItems = useAppSelector(state => Object.keys(state.cart.products).length > 0);
+  return (
+    <ScreenHeader
+      root
+      attached={hasItems}
+      title={t('title')}
+      note={count > 0 ? t('common:items', {count}) : undefined}
+    />
+  );
+};
 
+const CartContent = (): ReactNode => {
+  const cart = usePricedCart();
+  const hasItems = cart.items.length > 0;
+  return (
+    <>
+      {hasItems ? <CartLines cart={cart} /> : <UnpaidOrderNotice style={styles.notice} />}
+      {!cart.isComplete && <AwaitedLines />}
+      {!hasItems && cart.isComplete && <EmptyCart />}
+      <UnclaimedRewards items={cart.items} />
+      {hasItems && cart.isComplete && <CartBill cart={cart} />}
+    </>
+  );
+};
+
+/** The children select the cart themselves, so a quantity change skips the animated containers. */
+export const CartScreen = (): ReactNode => {
+  const hasLines = useAppSelector(state => state.cart.lines.length > 0);
+  useFocusEffect(refreshOnFocus);
   return (
     <Screen>
-      <ScreenHeader
-        root
-        attached={hasItems}
-        title={t('title')}
-        note={count > 0 ? t('common:items', {count}) : undefined}
-      />
+      <CartHeader />
       <ScreenScroll
         refreshControl={usePullToRefresh(refreshCart)}
         contentContainerStyle={styles.page}>
-        {hasItems ? <CartLines cart={cart} /> : <UnpaidOrderNotice style={styles.notice} />}
-        {!cart.isComplete && <AwaitedLines />}
-        {count === 0 && <EmptyCart />}
-        <UnclaimedRewards items={cart.items} />
-        {hasItems && cart.isComplete && <CartBill cart={cart} />}
+        <CartContent />
       </ScreenScroll>
-      {count > 0 && <CheckoutFooter cart={cart} />}
+      {hasLines && (
+        <ScreenFooter>
+          <CheckoutButton />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 };

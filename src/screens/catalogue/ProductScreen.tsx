@@ -5,6 +5,7 @@ import {useProduct} from '../../features/api/productsApi';
 import {useSaleProblem} from '../../features/catalogue/useSaleProblem';
 import type {ScreenProps} from '../../features/navigation/routes';
 import {space} from '../../shared/theme/metrics';
+import {DeferredContent} from '../../shared/ui/DeferredContent';
 import {Screen} from '../../shared/ui/Screen';
 import {useScrollTracking} from '../../shared/ui/StatusBarShade';
 import {Equivalents} from '../../widgets/productDetail/Equivalents';
@@ -31,7 +32,9 @@ const ProductPage = ({product, ...scroll}: ScrollViewProps & {product: Product})
           <ProductSummary product={product} />
         </View>
         {hasFormula && <Equivalents product={product} isLeading={leadsWithEquivalents} />}
-        <ProductFacts product={product} />
+        <DeferredContent>
+          <ProductFacts product={product} />
+        </DeferredContent>
       </ScrollView>
       <PurchaseFooter product={product} />
     </>

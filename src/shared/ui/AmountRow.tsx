@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/metrics';
 import type {ColorName} from '../theme/palette';
@@ -7,7 +7,7 @@ import {AppText} from './AppText';
 type AmountRowProps = {label: string; value: string; color?: ColorName; strong?: boolean};
 
 /** One line of a bill. */
-export const AmountRow = ({label, value, color, strong}: AmountRowProps): ReactNode => {
+export const AmountRow = memo(({label, value, color, strong}: AmountRowProps) => {
   const variant = strong ? 'heading' : 'body';
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
@@ -23,7 +23,7 @@ export const AmountRow = ({label, value, color, strong}: AmountRowProps): ReactN
       </AppText>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {createContext, memo, type ReactNode, use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOpenProduct} from '../../features/api/productsApi';
@@ -18,9 +18,25 @@ import {SwipeToRemove} from './SwipeToRemove';
 
 export const LINE_PICTURE = 68;
 
-/** Takes the item's fields as props, so that a row renders only when its own line changes. */
-export const CartLineRow = memo((item: CartItem) => {
+/** Passes the item around `SwipeableLine`, whose gesture handlers are slow to render. */
+const CartItemContext = createContext<CartItem | null>(null);
+
+const LineControls = (): ReactNode => {
+  const styles = useStyles();
+  const item = use(CartItemContext)!;
   const {product, qty} = item;
+  return (
+    <>
+      <View style={styles.controls}>
+        <LinePrice item={item} />
+        <CartStepper name={product.name} qty={qty} onChange={next => setCartQty(product, next)} />
+      </View>
+      <LineNotice item={item} />
+    </>
+  );
+};
+
+const SwipeableLine = memo(({product}: Pick<CartItem, 'product'>) => {
   const {t} = useTranslation('catalogue');
   const styles = useStyles();
   const openProduct = useOpenProduct();
@@ -38,15 +54,21 @@ export const CartLineRow = memo((item: CartItem) => {
             )}
           </View>
         </Touchable>
-        <View style={styles.controls}>
-          <LinePrice item={item} />
-          <CartStepper name={product.name} qty={qty} onChange={next => setCartQty(product, next)} />
-        </View>
-        <LineNotice item={item} />
+        <LineControls />
       </View>
     </SwipeToRemove>
   );
 }, areProductPropsEqual);
+
+/** Takes the item's fields as props, so that a row renders only when its own line changes. */
+export const CartLineRow = memo(
+  (item: CartItem) => (
+    <CartItemContext value={item}>
+      <SwipeableLine product={item.product} />
+    </CartItemContext>
+  ),
+  areProductPropsEqual,
+);
 
 const useStyles = createStyles(({isLargeText}) => ({
   line: {paddingHorizontal: space.gutter, paddingVertical: space.sm},

@@ -1,5 +1,5 @@
 import {MAX_CART_LINES} from '@patli/domain';
-import {Fragment, type ReactNode, useDeferredValue} from 'react';
+import {Fragment, memo, type ReactNode, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {space} from '../../shared/theme/metrics';
@@ -13,6 +13,12 @@ import {NationalProgress} from './NationalProgress';
 
 /** Enough to fill the viewport. The rest mount after the first paint. */
 const INITIAL_LINE_COUNT = 7;
+
+const LineDivider = memo(() => (
+  <View style={styles.divider}>
+    <Divider />
+  </View>
+));
 
 export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
   const lineCount = useDeferredValue(MAX_CART_LINES, INITIAL_LINE_COUNT);
@@ -28,11 +34,7 @@ export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
       </View>
       {cart.items.slice(0, lineCount).map((item, index) => (
         <Fragment key={item.productId}>
-          {index > 0 && (
-            <View style={styles.rule}>
-              <Divider />
-            </View>
-          )}
+          {index > 0 && <LineDivider />}
           <CartLineRow {...item} />
         </Fragment>
       ))}
@@ -48,6 +50,6 @@ export const CartLines = ({cart}: {cart: CartView}): ReactNode => {
 const styles = StyleSheet.create({
   card: {gap: 0, paddingHorizontal: 0, paddingBottom: space.xs, overflow: 'hidden'},
   delivery: {gap: space.sm, paddingBottom: space.xs, paddingHorizontal: space.gutter},
-  rule: {paddingHorizontal: space.lg},
+  divider: {paddingHorizontal: space.lg},
   notice: {marginHorizontal: space.gutter, marginBottom: space.sm},
 });

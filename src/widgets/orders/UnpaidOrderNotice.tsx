@@ -1,14 +1,14 @@
 import {awaitsPayment} from '@patli/domain';
 import {useNavigation} from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type {ReactNode} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useOpenOrders} from '../../features/api/ordersApi';
 import {Notice} from '../../shared/ui/Notice';
 
 /** Points from the cart to the order that took its lines and is not paid yet. */
-export const UnpaidOrderNotice = ({style}: {style?: StyleProp<ViewStyle>}): ReactNode => {
+export const UnpaidOrderNotice = memo(({style}: {style?: StyleProp<ViewStyle>}) => {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
   const order = useOpenOrders().find(({status}) => awaitsPayment(status));
@@ -22,4 +22,4 @@ export const UnpaidOrderNotice = ({style}: {style?: StyleProp<ViewStyle>}): Reac
       style={style}
     />
   );
-};
+});

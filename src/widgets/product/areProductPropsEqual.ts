@@ -1,5 +1,6 @@
 import type {Product} from '@patli/domain/api';
 import isEqual from 'react-fast-compare';
+import {shallowEqual} from 'react-redux';
 
 type ProductProps = {product: Product};
 
@@ -10,4 +11,4 @@ const omitServerTime = (props: ProductProps): object => ({
 
 /** A `memo` comparator. It ignores `product.serverTime`, which differs in every response. */
 export const areProductPropsEqual = (previous: ProductProps, next: ProductProps): boolean =>
-  isEqual(omitServerTime(previous), omitServerTime(next));
+  shallowEqual(previous, next) || isEqual(omitServerTime(previous), omitServerTime(next));

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {CartView} from '../../features/cart/cartView';
 import {useLineFix} from '../../features/cart/useLineFix';
+import {usePricedCart} from '../../features/cart/usePricedCart';
 import {useIsOnline} from '../../features/api/http/connection';
 import {describeProblem} from '../../features/localisation/describeError';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -13,7 +14,6 @@ import {showToast} from '../../features/toasts/toasts';
 import {useTheme} from '../../shared/theme/ThemeProvider';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
-import {ScreenFooter} from '../../shared/ui/ScreenFooter';
 import type {Action} from '../../shared/ui/TextButton';
 
 type Blocker = {title: string; text?: string; action?: Action};
@@ -30,8 +30,9 @@ const useCheckoutBlocker = ({blockers: [blocker], items, isComplete}: CartView):
 };
 
 /** The button stays tappable when checkout is blocked, and then says why. */
-export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
+export const CheckoutButton = (): ReactNode => {
   const {t} = useTranslation('cart');
+  const cart = usePricedCart();
   const {money} = useFormat();
   const navigation = useNavigation();
   const {isLargeText} = useTheme();
@@ -53,7 +54,7 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
   };
 
   return (
-    <ScreenFooter>
+    <>
       {isBlockerShown && blocker && (
         <Notice stacked pinned tone="error" icon={CircleAlert} {...blocker} />
       )}
@@ -62,6 +63,6 @@ export const CheckoutFooter = ({cart}: {cart: CartView}): ReactNode => {
         detail={cart.isComplete ? money(cart.totalCents) : undefined}
         onPress={startCheckout}
       />
-    </ScreenFooter>
+    </>
   );
 };
