@@ -145,6 +145,6 @@ test('the process outlives its database going away', async () => {
 
 test('without a database address it says what to set', async () => {
   await expect(npm(release, ['run', 'start:server'])).rejects.toThrow(
-    'DATABASE_URL: must be an address',
+    'DATABASE_URL: must be a URL such as postgres://',
   );
 });
