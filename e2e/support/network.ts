@@ -15,3 +15,17 @@ export const failRequests = (page: Page, urlPattern: UrlPattern) =>
 /** Leaves matching requests pending. */
 export const stallRequests = (page: Page, urlPattern: UrlPattern) =>
   page.route(urlPattern, () => {});
+
+/** Like `failRequests`, until the user presses Retry. A background refetch before that still fails. */
+export const failRequestsUntilRetry = async (page: Page, urlPattern: UrlPattern) => {
+  await page.addInitScript(() => {
+    const recordRetry = ({target}) =>
+      (globalThis.wasRetryPressed ||= target.textContent === 'Retry');
+    addEventListener('click', recordRetry, {capture: true});
+  });
+  await failRequests(page, urlPattern);
+  await page.route(urlPattern, async route => {
+    const wasRetryPressed = await page.evaluate(() => globalThis.wasRetryPressed);
+    await (wasRetryPressed ? route.continue() : route.fallback());
+  });
+};
