@@ -37,7 +37,9 @@ export const useQuoteBody = (): QuoteBody & {postcode: string | null} => ({
 export const useQuoteQuery = (): UseQueryResult<null> => {
   const request = {userId: useUserId(), isMember: useIsMember(), body: useQuoteBody()};
   // Deferred, so that a tap paints before its request is built.
-  const {userId, isMember, body} = useDeferredValue(request);
+  const deferredRequest = useDeferredValue(request);
+  // An empty cart applies at once, so that a sign-out never quotes the previous account's lines.
+  const {userId, isMember, body} = request.body.lines.length > 0 ? deferredRequest : request;
   return useQuery({
     queryKey: ['cart', 'quote', userId, isMember, body],
     queryFn: async ({signal}) => {

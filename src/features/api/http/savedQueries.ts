@@ -86,20 +86,21 @@ export const restoreQueries = (accountId: string | null): Promise<void> =>
 const isPersisted = ({meta, state}: Query): boolean =>
   meta?.persist === true && state.data !== undefined;
 
-/** Serialising the cache blocks the UI thread, so it runs only when persisted data changes. */
+const saveQueries = (accountId: string | null): Promise<void> =>
+  persistQueryClientSave({
+    queryClient,
+    persister,
+    buster: busterFor(accountId),
+    dehydrateOptions: {shouldDehydrateQuery: isPersisted},
+  });
+
+/** Serialising the cache blocks the JS thread, so it runs only when persisted data changes. */
 export const keepSavingQueries = (accountId: string | null): Unsubscribe => {
   const cache = queryClient.getQueryCache();
   return cache.subscribe(event => {
-    const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (hasNewData) for (const query of browsedQueries().slice(MAX_BROWSED)) cache.remove(query);
-    if ((hasNewData || event.type === 'removed') && isPersisted(event.query)) {
-      void persistQueryClientSave({
-        queryClient,
-        persister,
-        buster: busterFor(accountId),
-        dehydrateOptions: {shouldDehydrateQuery: isPersisted},
-      });
-    }
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    for (const query of browsedQueries().slice(MAX_BROWSED)) cache.remove(query);
+    if (isPersisted(event.query)) void saveQueries(accountId);
   });
 };
 
@@ -110,5 +111,7 @@ export const forgetQueries = async (): Promise<void> => {
     if (query.getObserversCount() > 0) query.reset();
     else cache.remove(query);
   }
+  // Saves are throttled. This empty one replaces a pending one that still holds the old data.
+  void saveQueries(null);
   await persister.removeClient();
 };

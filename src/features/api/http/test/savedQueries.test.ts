@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {QueryObserver} from '@tanstack/react-query';
 import {queryClient} from '../queryClient';
-import {keepSavingQueries, restoreQueries} from '../savedQueries';
+import {forgetQueries, keepSavingQueries, restoreQueries} from '../savedQueries';
 
 jest.useFakeTimers();
 
@@ -55,6 +55,14 @@ test('the oldest replies and the far pages make room', async () => {
   await load('list', () => ({pages: [1, 2, 3, 4], pageParams: [1, 2, 3, 4]}));
   expect(await restartAs('ana')).toEqual(['b', 'c', 'list']);
   expect(queryClient.getQueryData(['list'])).toEqual({pages: [1, 2, 3], pageParams: [1, 2, 3]});
+});
+
+test('a throttled save does not write back data that forgetQueries dropped', async () => {
+  await load('offers', () => [1]);
+  await load('orders', () => [2]);
+  await forgetQueries();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(String(await AsyncStorage.getItem('patli.queries'))).not.toContain('orders');
 });
 
 test('a damaged cache is thrown away', async () => {
